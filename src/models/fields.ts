@@ -1,0 +1,49 @@
+import * as v from "valibot";
+
+export interface IntegerRange {
+  min: number;
+  max: number;
+}
+
+export function isInRange(value: number, { min, max }: IntegerRange): boolean {
+  return Number.isInteger(value) && value >= min && value <= max;
+}
+
+export function createIntegerSchema(
+  name: string,
+  range: IntegerRange,
+): v.GenericSchema<number> {
+  return v.pipe(
+    v.number(),
+    v.check(
+      (value) => isInRange(value, range),
+      ({ input }) =>
+        `${name} must be an integer from ${range.min} to ${range.max}, received ${input}`,
+    ),
+  );
+}
+
+const parseableDateCheck = v.check(
+  (value: string) => !Number.isNaN(Date.parse(value)),
+);
+
+export const IdSchema = v.pipe(v.string(), v.nonEmpty());
+
+export const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+/** An ISO 8601 instant. */
+export const TimestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  parseableDateCheck,
+);
+
+/** A local date, such as 2027-01-10. */
+export const LocalDateSchema = v.pipe(
+  v.string(),
+  v.isoDate(),
+  parseableDateCheck,
+);
+
+/** The local date and time of one occurrence, such as 2027-01-10T07:00. */
+export const OccurrenceKeySchema = v.pipe(v.string(), v.isoDateTime());
