@@ -1,0 +1,124 @@
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+import { WaveFile } from "wavefile";
+
+import { createHighPass, filterLoop } from "../../scripts/tones/filters";
+import { measureLoudnessLufs } from "../../scripts/tones/loudness";
+import {
+  convertDbToAmplitude,
+  getSampleCount,
+  measureMeanSquare,
+  measurePeak,
+  PCM_FULL_SCALE,
+  SAMPLE_RATE_HZ,
+} from "../../scripts/tones/signal";
+import { TONES } from "../../src/models/Tone";
+
+const TONE_DIRECTORY = path.join(__dirname, "../../assets/tones");
+const PCM_AUDIO_FORMAT = 1;
+
+function readToneBytes(file) {
+  return readFileSync(path.join(TONE_DIRECTORY, file));
+}
+
+function applyHighPass(samples, cutoffHz, stageCount) {
+  let output = samples;
+  for (let stage = 0; stage < stageCount; stage++) {
+    output = filterLoop(output, createHighPass(cutoffHz));
+  }
+  return output;
+}
+
+function measureEnergyRatioAbove(samples, cutoffHz) {
+  const filtered = applyHighPass(samples, cutoffHz, 1);
+  return measureMeanSquare(filtered) / measureMeanSquare(samples);
+}
+
+const decodedTones = TONES.map((tone) => {
+  const wav = new WaveFile(readToneBytes(tone.file));
+  const samples = wav.getSamples().map((sample) => sample / PCM_FULL_SCALE);
+  const loudnessLufs = measureLoudnessLufs(samples);
+  return { ...tone, format: wav.fmt, samples, loudnessLufs };
+});
+
+describe("tone collection", () => {
+  it("contains exactly the files of TONES", () => {
+    const expectedFiles = TONES.map(({ file }) => file).sort();
+
+    expect(readdirSync(TONE_DIRECTORY).sort()).toEqual(expectedFiles);
+  });
+
+  it("totals at most 10,000,000 bytes", () => {
+    const allBytes = Buffer.concat(
+      TONES.map(({ file }) => readToneBytes(file)),
+    );
+
+    expect(allBytes.length).toBeLessThanOrEqual(10_000_000);
+  });
+
+  it("has a loudness spread under 2.5 LU", () => {
+    const levels = decodedTones.map(({ loudnessLufs }) => loudnessLufs);
+
+    expect(Math.max(...levels) - Math.min(...levels)).toBeLessThan(2.5);
+  });
+});
+
+describe.each(decodedTones)("$file", (tone) => {
+  const { samples } = tone;
+
+  it("is mono 16-bit PCM", () => {
+    expect(tone.format).toMatchObject({
+      audioFormat: PCM_AUDIO_FORMAT,
+      bitsPerSample: 16,
+      numChannels: 1,
+      sampleRate: SAMPLE_RATE_HZ,
+    });
+  });
+
+  it("lasts exactly durationSec", () => {
+    expect(samples.length / tone.format.sampleRate).toBe(tone.durationSec);
+  });
+
+  it("peaks below -1 dBFS", () => {
+    expect(measurePeak(samples)).toBeLessThan(convertDbToAmplitude(-1));
+  });
+
+  it("is louder than -11.5 LUFS", () => {
+    expect(tone.loudnessLufs).toBeGreaterThan(-11.5);
+  });
+
+  it("exceeds -12 dBFS within the first 20 ms", () => {
+    const onset = samples.subarray(0, getSampleCount(0.02));
+
+    expect(measurePeak(onset)).toBeGreaterThan(convertDbToAmplitude(-12));
+  });
+
+  it("starts at a zero crossing", () => {
+    expect(samples[0]).toBeCloseTo(0, 2);
+  });
+
+  it("has no discontinuity at the loop seam", () => {
+    const size = getSampleCount(0.05);
+    const seam = Float64Array.of(
+      ...samples.slice(-size),
+      ...samples.slice(0, size),
+    );
+
+    // No partial reaches 11 kHz, so only a discontinuity passes this filter.
+    const residual = applyHighPass(seam, 11_000, 4).subarray(
+      size / 2,
+      -size / 2,
+    );
+
+    expect(measurePeak(residual)).toBeLessThan(convertDbToAmplitude(-80));
+  });
+
+  it("has over 75% of its energy between 500 Hz and 4 kHz", () => {
+    const bandRatio =
+      measureEnergyRatioAbove(samples, 500) -
+      measureEnergyRatioAbove(samples, 4000);
+
+    expect(bandRatio).toBeGreaterThan(0.75);
+  });
+});
