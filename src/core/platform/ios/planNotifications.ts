@@ -1,0 +1,114 @@
+import { millisecondsInDay } from "date-fns/constants";
+
+import { type ActiveRing, getRingId } from "../../scheduling/ring";
+import type { Trigger } from "../../scheduling/triggers";
+import { CHAIN_INTERVAL_MS, getFallbackTimesMs } from "./fallbackTimes";
+import type { UpcomingRing } from "./upcomingRings";
+
+/** iOS keeps 64 pending requests and drops the rest without an error. */
+export const MAX_NOTIFICATION_COUNT = 60;
+
+// The number of follow-ups for the nearest ring and for the one after it.
+const LONG_CHAIN_LENGTH = 20;
+const SHORT_CHAIN_LENGTH = 10;
+
+export const MAX_UPCOMING_RING_COUNT =
+  MAX_NOTIFICATION_COUNT - LONG_CHAIN_LENGTH - SHORT_CHAIN_LENGTH;
+
+// Exceeds the largest difference between two UTC offsets.
+const ZONE_CHANGE_MARGIN_MS = 2 * millisecondsInDay;
+
+export interface PlannedNotification {
+  atMs: number;
+  /** True if its ring has already started. */
+  isFallback: boolean;
+  /** Stored in the notification, so that a new process can restore the ring without the app's storage. */
+  trigger: Trigger;
+}
+
+/** Replaces the fields that change with each ring, which would reschedule all of the alarm's notifications. */
+function getUpcomingTrigger({ trigger, startedAtMs }: UpcomingRing): Trigger {
+  if (trigger.kind === "snooze") {
+    return trigger;
+  }
+  const dueAfterMs = startedAtMs - ZONE_CHANGE_MARGIN_MS;
+  return { ...trigger, lastOccurrenceKey: null, dueAfterMs };
+}
+
+/** A started ring is stored as a snooze that has already ended. */
+function getStartedTrigger(ring: ActiveRing): Trigger {
+  const { alarmId, occurrenceKey, snoozesUsed, label, toneId, vibrate } = ring;
+  return {
+    kind: "snooze",
+    id: getRingId(ring),
+    atMs: ring.startedAtMs,
+    durationMs: 0,
+    alarmId,
+    occurrenceKey,
+    snoozesUsed,
+    label,
+    toneId,
+    vibrate,
+  };
+}
+
+/** Overlapping rings alternate in one chain. */
+function planFallbackChain(
+  rings: ActiveRing[],
+  nowMs: number,
+): PlannedNotification[] {
+  return getFallbackTimesMs(
+    rings,
+    nowMs,
+    CHAIN_INTERVAL_MS,
+    LONG_CHAIN_LENGTH,
+  ).map((atMs) => {
+    const ring = rings[(atMs / CHAIN_INTERVAL_MS) % rings.length];
+    return { atMs, isFallback: true, trigger: getStartedTrigger(ring) };
+  });
+}
+
+function planChain(
+  ring: UpcomingRing,
+  followUpCount: number,
+): PlannedNotification[] {
+  return Array.from({ length: 1 + followUpCount }, (_, index) => ({
+    atMs: ring.startedAtMs + index * CHAIN_INTERVAL_MS,
+    isFallback: false,
+    trigger: getUpcomingTrigger(ring),
+  }));
+}
+
+/** Returns one notification per upcoming ring and the two chains, earliest first. */
+export function planNotifications(
+  upcomingRings: UpcomingRing[],
+  activeRings: ActiveRing[],
+  nowMs: number,
+): PlannedNotification[] {
+  const fallbackChain = planFallbackChain(activeRings, nowMs);
+  const followUpCounts =
+    fallbackChain.length > 0
+      ? [SHORT_CHAIN_LENGTH]
+      : [LONG_CHAIN_LENGTH, SHORT_CHAIN_LENGTH];
+  // Simultaneous rings share the chain of the first one.
+  const chainRings = upcomingRings.filter(
+    (ring, index) => ring.startedAtMs !== upcomingRings[index - 1]?.startedAtMs,
+  );
+  return [
+    ...fallbackChain,
+    ...upcomingRings.flatMap((ring) =>
+      planChain(ring, followUpCounts[chainRings.indexOf(ring)] ?? 0),
+    ),
+  ].sort((a, b) => a.atMs - b.atMs);
+}
+
+/** Delays each upcoming ring's notifications, so that they follow its system alarm as a backup. */
+export function delayNotifications(
+  notifications: PlannedNotification[],
+): PlannedNotification[] {
+  return notifications.map((notification) =>
+    notification.isFallback
+      ? notification
+      : { ...notification, atMs: notification.atMs + CHAIN_INTERVAL_MS },
+  );
+}

@@ -1,0 +1,16 @@
+import { type TurboModule, TurboModuleRegistry } from "react-native";
+
+export interface Spec extends TurboModule {
+  /** Resolves a PermissionStatus, or "unsupported" before iOS 26, where the other methods reject. */
+  getAuthorizationStatus(): Promise<string>;
+  requestAuthorization(): Promise<void>;
+  /** Each id is a lowercase UUID. */
+  getAlarms(): Promise<{ id: string; isAlerting: boolean }[]>;
+  /** requestJson encodes an AlarmRequest. Resolves false when the system's alarm limit is reached. */
+  scheduleAlarm(requestJson: string): Promise<boolean>;
+  /** Ends the alert. It deletes a one-time alarm and keeps a weekly one. */
+  stopAlarm(alarmId: string): Promise<void>;
+  cancelAlarm(alarmId: string): Promise<void>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>("SunstepAlarmKit");

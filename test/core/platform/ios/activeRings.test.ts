@@ -1,0 +1,193 @@
+import { getActiveRing, getRingId, RING_TIMEOUT_MS } from "../../../../src/core/scheduling/ring";
+import {
+  createRingingSession,
+  createScheduledAlarm,
+  createSnoozedSession,
+  FIRST_RING_ID,
+} from "../schedulerFixtures";
+import { createFakeIphone, toRingSeconds } from "./fakeIphone";
+
+const ring = getActiveRing(createRingingSession());
+let phone, scheduler;
+
+beforeEach(async () => {
+  phone = createFakeIphone("granted");
+  scheduler = phone.launchApp().scheduler;
+  await scheduler.schedule(createScheduledAlarm());
+});
+
+async function extendAt(seconds) {
+  phone.advanceToRingSeconds(seconds);
+  await scheduler.extendRings([ring]);
+}
+
+async function recordStepAt(seconds) {
+  phone.advanceToRingSeconds(seconds);
+  const expiresAtMs = phone.clock.getNowMs() + RING_TIMEOUT_MS;
+  await scheduler.extendRings([{ ...ring, expiresAtMs }]);
+}
+
+const getNextAlertSeconds = () => toRingSeconds(phone.getNextAlertMs());
+
+async function getRingIdsAfterRestart() {
+  return (await phone.launchApp().scheduler.getRings()).map(getRingId);
+}
+
+describe("extendRings", () => {
+  test("replaces the system alert with fallback alerts from 60 s", async () => {
+    await extendAt(1);
+
+    expect(getNextAlertSeconds()).toBe(60);
+  });
+
+  test("leaves the system alert sounding while the app is in the background", async () => {
+    phone.setForeground(false);
+
+    await extendAt(1);
+
+    expect(phone.manager.getAlertingAlarms()).toHaveLength(1);
+  });
+
+  test("schedules fallback notifications that sound in the foreground", async () => {
+    await extendAt(1);
+
+    const [{ notification }] = phone.advanceToRingSeconds(60);
+
+    expect(notification.ios.foregroundPresentationOptions.sound).toBe(true);
+  });
+
+  test("does not postpone the fallback alerts without an interaction", async () => {
+    await extendAt(1);
+
+    await extendAt(50);
+
+    expect(getNextAlertSeconds()).toBe(60);
+  });
+
+  test("does not stop a fallback alert without an interaction", async () => {
+    await extendAt(1);
+
+    await extendAt(70);
+
+    expect(phone.manager.getAlertingAlarms()).toHaveLength(1);
+  });
+
+  test("does not cancel the retry after Stop without an interaction", async () => {
+    await extendAt(1);
+    phone.advanceToRingSeconds(65);
+    phone.manager.pressStop();
+
+    await extendAt(70);
+
+    expect(toRingSeconds(phone.manager.getAlarms()[0].atMs)).toBe(95);
+  });
+
+  test("after a step, leaves no alert for at least 60 s", async () => {
+    await extendAt(1);
+
+    await recordStepAt(70);
+
+    expect(getNextAlertSeconds()).toBe(150);
+  });
+
+  test("updates the plan twice in a minute of steps at 2 Hz", async () => {
+    await extendAt(0);
+    phone.notifee.getNotificationSettings.mockClear();
+
+    for (let seconds = 0.5; seconds <= 60; seconds += 0.5) {
+      await recordStepAt(seconds);
+    }
+
+    expect(phone.notifee.getNotificationSettings).toHaveBeenCalledTimes(2);
+  });
+
+  test("refills the fallback alerts while the ring is unanswered", async () => {
+    await extendAt(1);
+
+    await extendAt(1800);
+
+    expect(toRingSeconds(phone.getNotificationTimesMs()[0])).toBe(1830);
+  });
+
+  test("starts a finished ring again", async () => {
+    await extendAt(1);
+    await scheduler.finishRings([FIRST_RING_ID]);
+
+    await extendAt(2);
+
+    expect(getNextAlertSeconds()).toBe(60);
+  });
+
+  test("with no rings leaves the system alert sounding", async () => {
+    phone.advanceToRingSeconds(1);
+
+    await scheduler.extendRings([]);
+
+    expect(phone.manager.getAlertingAlarms()).toHaveLength(1);
+  });
+});
+
+test("scheduleSnooze schedules a ring id that was finished", async () => {
+  const session = createSnoozedSession();
+  await extendAt(1);
+  await scheduler.finishRings([FIRST_RING_ID, getRingId(session)]);
+
+  await scheduler.scheduleSnooze(session);
+
+  expect(getNextAlertSeconds()).toBe(540);
+});
+
+test("onFire waits for the wall clock after a small backward adjustment", () => {
+  const fireTimesSeconds = [];
+  scheduler.onFire(() => fireTimesSeconds.push(toRingSeconds(phone.clock.getNowMs())));
+  phone.clock.setTime(phone.clock.getNowMs() - 500);
+
+  phone.advanceToRingSeconds(1);
+
+  expect(fireTimesSeconds).toEqual([0]);
+});
+
+describe("a new process, before replaceTriggers,", () => {
+  test("reports a ring whose notifications were all delivered", async () => {
+    phone.advanceToRingSeconds(1800);
+
+    expect(await getRingIdsAfterRestart()).toEqual([FIRST_RING_ID]);
+  });
+
+  test("reports a ring that the previous process extended", async () => {
+    await recordStepAt(10);
+
+    expect(await getRingIdsAfterRestart()).toEqual([FIRST_RING_ID]);
+  });
+
+  test("does not report a finished ring", async () => {
+    phone.advanceToRingSeconds(100);
+    await scheduler.finishRings([FIRST_RING_ID]);
+
+    expect(await getRingIdsAfterRestart()).toEqual([]);
+  });
+
+  test("does not report a ring before its local time in a new zone", async () => {
+    phone.clock.setTimeZone("Europe/London");
+    phone.advanceToRingSeconds(60);
+
+    expect(await getRingIdsAfterRestart()).toEqual([]);
+  });
+
+  test("keeps every scheduled alert", async () => {
+    const expectedIds = phone.getScheduledIds();
+
+    await phone.launchApp().scheduler.finishRings(["unknown-id"]);
+
+    expect(phone.getScheduledIds()).toEqual(expectedIds);
+  });
+
+  test("reads the notifications again after a read error", async () => {
+    phone.advanceToRingSeconds(1);
+    phone.notifee.getTriggerNotifications.mockRejectedValueOnce(new Error("read error"));
+    scheduler = phone.launchApp().scheduler;
+    await Promise.allSettled([scheduler.getRings()]);
+
+    expect(await scheduler.getRings()).toHaveLength(1);
+  });
+});
