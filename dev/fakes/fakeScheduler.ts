@@ -29,6 +29,7 @@ export interface FakeScheduler extends AlarmScheduler {
   promptCount: number;
   openedSettings: PermissionKind[];
   isLockScreenHeld: boolean;
+  coverageEndMs: number | null;
   getTriggers(): Trigger[];
   /** Returns null when no trigger fires in the future. */
   getNextTriggerMs(): number | null;
@@ -86,6 +87,7 @@ export function createFakeScheduler(clock: Clock): FakeScheduler {
     promptCount: 0,
     openedSettings: [],
     isLockScreenHeld: false,
+    coverageEndMs: null,
 
     async requestPermission() {
       if (scheduler.permissions.notifications === "undetermined") {
@@ -109,6 +111,7 @@ export function createFakeScheduler(clock: Clock): FakeScheduler {
       triggers.clear();
       upsertTriggers(newTriggers);
     },
+    getCoverageEndMs: () => scheduler.coverageEndMs,
     onFire: fireEmitter.subscribe,
     getRings: async () => [...rings.values()],
     extendRings: async (activeRings) => activeRings.forEach(startRing),

@@ -29,6 +29,8 @@ export interface AlarmScheduler {
   cancel(triggerIds: string[]): Promise<void>;
   /** Makes these the only triggers, without removing all first. It does not end a started ring. */
   replaceTriggers(triggers: Trigger[]): Promise<void>;
+  /** Returns the instant of the first occurrence that system limits leave unscheduled, or null. */
+  getCoverageEndMs(): number | null;
 
   /** Calls the handler when getRings may return a new ring. */
   onFire(handler: () => void): Unsubscribe;
