@@ -1,0 +1,130 @@
+import { updateSchedules } from "../../core/scheduling/alarmChanges";
+import { getExpiryMs, getRingId, type Ring } from "../../core/scheduling/ring";
+import { mergeSessions, trimHistory } from "../../core/session/history";
+import {
+  consumeRings,
+  handleOverdue,
+  removeFutureMisses,
+} from "../../core/session/reconcile";
+import type { ZonedTime } from "../../core/time/localTime";
+import { getNotificationStatus } from "../../models/Permission";
+import { isRinging } from "../../models/RingSession";
+import type { Settings } from "../../models/Settings";
+import type { StoredData } from "../../models/StoredData";
+import {
+  hasRecoveryNoticeAtom,
+  loadStatusAtom,
+  permissionsAtom,
+  sessionListAtom,
+  storedDataAtom,
+} from "../dataAtoms";
+import { testSessionAtom } from "../sessionAtoms";
+import { uses24HourClockAtom, zonedTimeAtom } from "../timeAtoms";
+import type { CommandContext } from "./context";
+import { flushState } from "./flush";
+
+/**
+ * Reads storage (until that has succeeded once), the permissions, the delivered
+ * rings and the clock, applies them to the state, and flushes what changed.
+ */
+export async function synchronizeState(context: CommandContext): Promise<void> {
+  const {
+    services: { clock },
+    state,
+  } = context;
+
+  const loadedData = await loadData(context);
+  const previous = loadedData ?? state.get(storedDataAtom);
+  const settings = await readPermissions(context, previous.settings);
+  const rings = await readRings(context);
+  const time = { nowMs: clock.getNowMs(), timeZone: clock.getTimeZone() };
+
+  const data = reconcileData(context, { ...previous, settings }, rings, time);
+  context.areTriggersStale ||=
+    data.alarms !== previous.alarms ||
+    data.sessions !== previous.sessions ||
+    data.settings !== previous.settings;
+
+  state.set(zonedTimeAtom, time);
+  state.set(uses24HourClockAtom, clock.uses24HourClock());
+  state.set(storedDataAtom, data);
+  state.set(loadStatusAtom, loadedData ? "ready" : "error");
+
+  const testSession = state.get(testSessionAtom);
+  if (
+    testSession &&
+    (data.sessions.some(isRinging) || time.nowMs >= getExpiryMs(testSession))
+  ) {
+    state.set(testSessionAtom, null);
+  }
+  await flushState(context);
+}
+
+function reconcileData(
+  context: CommandContext,
+  previous: StoredData,
+  rings: Ring[],
+  time: ZonedTime,
+): StoredData {
+  let data = removeFutureMisses(previous, time.nowMs);
+  data = consumeRings(data, rings, time.nowMs, context.hasUnreadableAlarms);
+  try {
+    data = updateSchedules(handleOverdue(data, time), time);
+  } catch (error) {
+    // An unknown timeZone throws. A delivered ring still needs its session, or it could not be stopped.
+    context.services.logError("handleOverdue", error);
+  }
+  return { ...data, sessions: trimHistory(data.sessions) };
+}
+
+/** Returns null after a read error. */
+async function loadData(context: CommandContext): Promise<StoredData | null> {
+  const { services, state, repository } = context;
+  if (state.get(loadStatusAtom) === "ready") {
+    return state.get(storedDataAtom);
+  }
+  try {
+    const { data, damagedKeys } = await repository.load();
+    context.hasUnreadableAlarms = damagedKeys.includes("alarms");
+    state.set(hasRecoveryNoticeAtom, damagedKeys.length > 0);
+    return {
+      ...data,
+      sessions: mergeSessions(data.sessions, state.get(sessionListAtom)),
+    };
+  } catch (error) {
+    services.logError("load", error);
+    return null;
+  }
+}
+
+/** Returns the settings with the current notificationStatus, or with the last known one on failure. */
+async function readPermissions(
+  { services, state }: CommandContext,
+  settings: Settings,
+): Promise<Settings> {
+  try {
+    const permissions = await services.scheduler.getStatus();
+    state.set(permissionsAtom, permissions);
+    const notificationStatus = getNotificationStatus(permissions);
+    return notificationStatus === settings.notificationStatus
+      ? settings
+      : { ...settings, notificationStatus };
+  } catch (error) {
+    services.logError("getStatus", error);
+    return settings;
+  }
+}
+
+async function readRings({
+  services,
+  openRingIds,
+}: CommandContext): Promise<Ring[]> {
+  try {
+    const rings = await services.scheduler.getRings();
+    rings.forEach((ring) => openRingIds.add(getRingId(ring)));
+    return rings;
+  } catch (error) {
+    services.logError("getRings", error);
+    return [];
+  }
+}

@@ -1,0 +1,32 @@
+import { millisecondsToSeconds } from "date-fns/millisecondsToSeconds";
+
+import type { Runtime } from "../runtime";
+import {
+  holdSecondsAtom,
+  holdStartMsAtom,
+  isHoldFallbackAtom,
+} from "./ringingAtoms";
+
+export const HOLD_DURATION_SEC = 60;
+
+/** While the button is held, an interaction is recorded at this interval. */
+const INTERACTION_INTERVAL_SEC = 5;
+
+export function updateHold({ services, state, commands }: Runtime): void {
+  const startMs = state.get(isHoldFallbackAtom)
+    ? state.get(holdStartMsAtom)
+    : null;
+  const heldSec =
+    startMs === null
+      ? 0
+      : millisecondsToSeconds(services.clock.getMonotonicMs() - startMs);
+  if (heldSec === state.get(holdSecondsAtom)) {
+    return;
+  }
+  state.set(holdSecondsAtom, heldSec);
+  if (heldSec >= HOLD_DURATION_SEC) {
+    void commands.recordProgress("holdComplete");
+  } else if (heldSec % INTERACTION_INTERVAL_SEC === 1) {
+    void commands.recordProgress("holdProgress");
+  }
+}
