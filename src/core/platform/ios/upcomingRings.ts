@@ -20,20 +20,21 @@ export function getUpcomingRings(
   { nowMs, timeZone }: ZonedTime,
   maxCount: number,
 ): UpcomingRing[] {
-  function getRingAfter(trigger: Trigger, afterMs: number): UpcomingRing[] {
-    const ring = getNextRing(trigger, { nowMs: afterMs, timeZone });
-    return ring ? [{ ...ring, trigger }] : [];
-  }
-  const keepEarliest = (candidates: UpcomingRing[]): UpcomingRing[] =>
-    candidates.sort(compareRings).slice(0, maxCount);
+  const rings: UpcomingRing[] = [];
 
-  let rings = keepEarliest(
-    triggers.flatMap((trigger) => getRingAfter(trigger, nowMs)),
-  );
-  // A ring's successor sorts after it, so the loop visits each successor too.
-  for (let index = 0; index < rings.length; index++) {
-    const { trigger, startedAtMs } = rings[index];
-    rings = keepEarliest([...rings, ...getRingAfter(trigger, startedAtMs)]);
+  function insertNextRing(trigger: Trigger, afterMs: number): void {
+    const ring = getNextRing(trigger, { nowMs: afterMs, timeZone });
+    const cutoffMs = rings.at(maxCount - 1)?.startedAtMs ?? Infinity;
+    if (ring && ring.startedAtMs <= cutoffMs) {
+      rings.push({ ...ring, trigger });
+      rings.sort(compareRings).splice(maxCount);
+    }
+  }
+
+  triggers.forEach((trigger) => insertNextRing(trigger, nowMs));
+  // A ring's successor sorts after it, so this loop visits each successor too.
+  for (const { trigger, startedAtMs } of rings) {
+    insertNextRing(trigger, startedAtMs);
   }
   return rings;
 }
