@@ -3,7 +3,11 @@ import type * as NotifyKit from "react-native-notify-kit";
 import type { Permissions } from "../../../models/Permission";
 import type { Trigger } from "../../scheduling/triggers";
 import type { Clock } from "../services";
-import { type AlertText, createRequestId, getAlertContent } from "./alertContent";
+import {
+  type AlertText,
+  createRequestId,
+  getAlertContent,
+} from "./alertContent";
 import {
   MAX_NOTIFICATION_COUNT,
   type PlannedNotification,
@@ -38,7 +42,12 @@ export function createNotificationCenter(
   text: AlertText,
   clock: Clock,
 ): NotificationCenter {
-  const { default: notifee, AuthorizationStatus, IOSNotificationSetting, TriggerType } = library;
+  const {
+    default: notifee,
+    AuthorizationStatus,
+    IOSNotificationSetting,
+    TriggerType,
+  } = library;
 
   function createRequest(
     { atMs, isFallback, trigger }: PlannedNotification,
@@ -67,7 +76,11 @@ export function createNotificationCenter(
     return { id, atMs, content };
   }
 
-  async function addRequest({ id, atMs, content }: NotificationRequest): Promise<void> {
+  async function addRequest({
+    id,
+    atMs,
+    content,
+  }: NotificationRequest): Promise<void> {
     if (atMs - clock.getNowMs() >= MIN_LEAD_TIME_MS) {
       await notifee.createTriggerNotification(
         { id, ...content },
@@ -78,9 +91,13 @@ export function createNotificationCenter(
 
   return {
     async getStatus() {
-      const { authorizationStatus, ios } = await notifee.getNotificationSettings();
+      const { authorizationStatus, ios } =
+        await notifee.getNotificationSettings();
       if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
-        return { notifications: "undetermined", notificationSounds: "undetermined" };
+        return {
+          notifications: "undetermined",
+          notificationSounds: "undetermined",
+        };
       }
       const isGranted = authorizationStatus === AuthorizationStatus.AUTHORIZED;
       const hasSound = ios.sound === IOSNotificationSetting.ENABLED;
@@ -110,11 +127,17 @@ export function createNotificationCenter(
 
     async reconcile(notifications) {
       const timeZone = clock.getTimeZone();
-      const requests = notifications.map((notification) => createRequest(notification, timeZone));
+      const requests = notifications.map((notification) =>
+        createRequest(notification, timeZone),
+      );
       const requestIds = requests.map(({ id }) => id);
       const pendingIds = await notifee.getTriggerNotificationIds();
-      const missingRequests = requests.filter(({ id }) => !pendingIds.includes(id));
-      const obsoleteIds = pendingIds.filter((id) => !requestIds.includes(id)).sort();
+      const missingRequests = requests.filter(
+        ({ id }) => !pendingIds.includes(id),
+      );
+      const obsoleteIds = pendingIds
+        .filter((id) => !requestIds.includes(id))
+        .sort();
       const freeCount = MAX_NOTIFICATION_COUNT - pendingIds.length;
 
       // Adding precedes cancelling, so a process that ends here still leaves alerts scheduled.

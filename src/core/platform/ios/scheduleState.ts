@@ -13,7 +13,10 @@ export interface ScheduleState {
   rings: Map<string, ActiveRing>;
 }
 
-export function upsertTriggers(state: ScheduleState, triggers: Trigger[]): void {
+export function upsertTriggers(
+  state: ScheduleState,
+  triggers: Trigger[],
+): void {
   triggers.forEach((trigger) => state.triggers.set(trigger.id, trigger));
 }
 
@@ -35,7 +38,11 @@ export function advanceState(state: ScheduleState, time: ZonedTime): void {
       state.triggers.delete(trigger.id);
     } else {
       upsertTriggers(state, [
-        { ...trigger, lastOccurrenceKey: ring.occurrenceKey, dueAfterMs: ring.startedAtMs },
+        {
+          ...trigger,
+          lastOccurrenceKey: ring.occurrenceKey,
+          dueAfterMs: ring.startedAtMs,
+        },
       ]);
     }
     if (!state.rings.has(getRingId(ring))) {

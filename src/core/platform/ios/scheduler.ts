@@ -6,13 +6,24 @@ import type { Spec } from "../native/NativeAlarmKitIOS";
 import type { AlarmScheduler, Services, Unsubscribe } from "../services";
 import type { AlertText } from "./alertContent";
 import { CHAIN_INTERVAL_MS, getFallbackStartMs } from "./fallbackTimes";
-import { createNotificationCenter, type NotificationLibrary } from "./notificationCenter";
+import {
+  createNotificationCenter,
+  type NotificationLibrary,
+} from "./notificationCenter";
 import { createPlan } from "./plan";
 import { delayNotifications } from "./planNotifications";
-import { advanceState, type ScheduleState, upsertRings, upsertTriggers } from "./scheduleState";
+import {
+  advanceState,
+  type ScheduleState,
+  upsertRings,
+  upsertTriggers,
+} from "./scheduleState";
 import { createSystemAlarms } from "./systemAlarms";
 
-interface Dependencies extends Pick<Services, "clock" | "lifecycle" | "logError"> {
+interface Dependencies extends Pick<
+  Services,
+  "clock" | "lifecycle" | "logError"
+> {
   notificationLibrary: NotificationLibrary;
   alarmKit: Spec;
   openSettings(): Promise<void>;
@@ -28,7 +39,11 @@ export function createIosScheduler({
   lifecycle,
   logError,
 }: Dependencies): AlarmScheduler {
-  const notificationCenter = createNotificationCenter(notificationLibrary, text, clock);
+  const notificationCenter = createNotificationCenter(
+    notificationLibrary,
+    text,
+    clock,
+  );
   const systemAlarms = createSystemAlarms(alarmKit, text, logError);
   const enqueue = createSerialQueue();
   const fireHandlers = new Set<() => void>();
@@ -47,7 +62,10 @@ export function createIosScheduler({
   async function updateState(change?: () => void): Promise<ZonedTime> {
     if (!isRestored) {
       // Reversed, so that each trigger keeps the dueAfterMs of its earliest notification.
-      upsertTriggers(state, (await notificationCenter.readTriggers()).reverse());
+      upsertTriggers(
+        state,
+        (await notificationCenter.readTriggers()).reverse(),
+      );
       isRestored = true;
     }
     const canRing = await isGranted();
@@ -73,7 +91,10 @@ export function createIosScheduler({
     );
   }
 
-  async function applyPlan(time: ZonedTime, shouldStopAlerts: boolean): Promise<void> {
+  async function applyPlan(
+    time: ZonedTime,
+    shouldStopAlerts: boolean,
+  ): Promise<void> {
     const rings = [...state.rings.values()];
     const plan = createPlan([...state.triggers.values()], rings, time);
     coverageEndMs = plan.coverageEndMs;
@@ -87,7 +108,9 @@ export function createIosScheduler({
     }
     const hasSystemAlarms = await systemAlarms.reconcile(plan.systemAlarms);
     await notificationCenter.reconcile(
-      hasSystemAlarms ? delayNotifications(plan.notifications) : plan.notifications,
+      hasSystemAlarms
+        ? delayNotifications(plan.notifications)
+        : plan.notifications,
     );
     lastPlanMs = time.nowMs;
   }
@@ -100,9 +123,15 @@ export function createIosScheduler({
   async function extendRings(rings: ActiveRing[]): Promise<void> {
     const isForeground = lifecycle.isForeground();
     const ringIds = rings.map(getRingId);
-    const key = JSON.stringify([ringIds, getFallbackStartMs(rings), isForeground]);
-    const hasChanged = key !== lastExtensionKey || ringIds.some((id) => !state.rings.has(id));
-    const isPlanStale = Math.abs(clock.getNowMs() - lastPlanMs) >= CHAIN_INTERVAL_MS;
+    const key = JSON.stringify([
+      ringIds,
+      getFallbackStartMs(rings),
+      isForeground,
+    ]);
+    const hasChanged =
+      key !== lastExtensionKey || ringIds.some((id) => !state.rings.has(id));
+    const isPlanStale =
+      Math.abs(clock.getNowMs() - lastPlanMs) >= CHAIN_INTERVAL_MS;
     upsertRings(state, rings);
     if (hasChanged || isPlanStale) {
       // An app in the background cannot start its tone, so there the system alert continues.
@@ -145,6 +174,10 @@ export function createIosScheduler({
     getRings: () =>
       enqueue(async () => {
         await updateState();
+        // A system alarm can alert minutes late, after its ring has ended.
+        if (state.rings.size === 0 && lifecycle.isForeground()) {
+          await systemAlarms.stopAlerts();
+        }
         return [...state.rings.values()];
       }),
     async extendRings(rings) {

@@ -6,13 +6,18 @@ import {
 } from "../../../models/Permission";
 import type { Spec } from "../native/NativeAlarmKitIOS";
 import type { LogError } from "../services";
-import { type AlertText, createRequestId, getAlertContent } from "./alertContent";
+import {
+  type AlertText,
+  createRequestId,
+  getAlertContent,
+} from "./alertContent";
 import type { PlannedSystemAlarm } from "./planSystemAlarms";
 
 // StopAlarmIntent gives its retry alarm a random UUID; planned alarms have name-based ones.
 const RETRY_UUID_VERSION = 4;
 
-const isRetry = (id: string): boolean => getUuidVersion(id) === RETRY_UUID_VERSION;
+const isRetry = (id: string): boolean =>
+  getUuidVersion(id) === RETRY_UUID_VERSION;
 
 /** AlarmKit. No method rejects, because notifications carry the alarm when it fails. */
 interface SystemAlarms {

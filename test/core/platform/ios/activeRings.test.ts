@@ -1,19 +1,20 @@
-import { getActiveRing, getRingId, RING_TIMEOUT_MS } from "../../../../src/core/scheduling/ring";
+import {
+  getActiveRing,
+  getRingId,
+  RING_TIMEOUT_MS,
+} from "../../../../src/core/scheduling/ring";
 import {
   createRingingSession,
-  createScheduledAlarm,
   createSnoozedSession,
   FIRST_RING_ID,
 } from "../schedulerFixtures";
-import { createFakeIphone, toRingSeconds } from "./fakeIphone";
+import { scheduleAlarm, toRingSeconds } from "./fakeIphone";
 
 const ring = getActiveRing(createRingingSession());
 let phone, scheduler;
 
 beforeEach(async () => {
-  phone = createFakeIphone("granted");
-  scheduler = phone.launchApp().scheduler;
-  await scheduler.schedule(createScheduledAlarm());
+  ({ phone, scheduler } = await scheduleAlarm("granted"));
 });
 
 async function extendAt(seconds) {
@@ -28,10 +29,6 @@ async function recordStepAt(seconds) {
 }
 
 const getNextAlertSeconds = () => toRingSeconds(phone.getNextAlertMs());
-
-async function getRingIdsAfterRestart() {
-  return (await phone.launchApp().scheduler.getRings()).map(getRingId);
-}
 
 describe("extendRings", () => {
   test("replaces the system alert with fallback alerts from 60 s", async () => {
@@ -139,7 +136,9 @@ test("scheduleSnooze schedules a ring id that was finished", async () => {
 
 test("onFire waits for the wall clock after a small backward adjustment", () => {
   const fireTimesSeconds = [];
-  scheduler.onFire(() => fireTimesSeconds.push(toRingSeconds(phone.clock.getNowMs())));
+  scheduler.onFire(() =>
+    fireTimesSeconds.push(toRingSeconds(phone.clock.getNowMs())),
+  );
   phone.clock.setTime(phone.clock.getNowMs() - 500);
 
   phone.advanceToRingSeconds(1);
@@ -147,47 +146,14 @@ test("onFire waits for the wall clock after a small backward adjustment", () => 
   expect(fireTimesSeconds).toEqual([0]);
 });
 
-describe("a new process, before replaceTriggers,", () => {
-  test("reports a ring whose notifications were all delivered", async () => {
-    phone.advanceToRingSeconds(1800);
+test("getRings stops a system alarm that alerts after its ring has ended", async () => {
+  await extendAt(1);
+  await scheduler.finishRings([FIRST_RING_ID]);
+  const [{ id }] = phone.manager.getAlarms();
+  phone.alarmKit.stopAlarm.mockClear();
+  phone.alarmKit.getAlarms.mockResolvedValueOnce([{ id, isAlerting: true }]);
 
-    expect(await getRingIdsAfterRestart()).toEqual([FIRST_RING_ID]);
-  });
+  await scheduler.getRings();
 
-  test("reports a ring that the previous process extended", async () => {
-    await recordStepAt(10);
-
-    expect(await getRingIdsAfterRestart()).toEqual([FIRST_RING_ID]);
-  });
-
-  test("does not report a finished ring", async () => {
-    phone.advanceToRingSeconds(100);
-    await scheduler.finishRings([FIRST_RING_ID]);
-
-    expect(await getRingIdsAfterRestart()).toEqual([]);
-  });
-
-  test("does not report a ring before its local time in a new zone", async () => {
-    phone.clock.setTimeZone("Europe/London");
-    phone.advanceToRingSeconds(60);
-
-    expect(await getRingIdsAfterRestart()).toEqual([]);
-  });
-
-  test("keeps every scheduled alert", async () => {
-    const expectedIds = phone.getScheduledIds();
-
-    await phone.launchApp().scheduler.finishRings(["unknown-id"]);
-
-    expect(phone.getScheduledIds()).toEqual(expectedIds);
-  });
-
-  test("reads the notifications again after a read error", async () => {
-    phone.advanceToRingSeconds(1);
-    phone.notifee.getTriggerNotifications.mockRejectedValueOnce(new Error("read error"));
-    scheduler = phone.launchApp().scheduler;
-    await Promise.allSettled([scheduler.getRings()]);
-
-    expect(await scheduler.getRings()).toHaveLength(1);
-  });
+  expect(phone.alarmKit.stopAlarm).toHaveBeenCalledWith(id);
 });

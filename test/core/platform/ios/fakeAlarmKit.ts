@@ -48,7 +48,8 @@ export function createFakeAlarmKit(clock, status, maxAlarmCount) {
           return { ...request, atMs, isAlerting: atMs <= clock.getNowMs() };
         })
         .sort((a, b) => a.atMs - b.atMs),
-    getAlertingAlarms: () => manager.getAlarms().filter(({ isAlerting }) => isAlerting),
+    getAlertingAlarms: () =>
+      manager.getAlarms().filter(({ isAlerting }) => isAlerting),
 
     /** Presses the system's Stop control of the earliest alert. */
     pressStop() {
@@ -58,7 +59,11 @@ export function createFakeAlarmKit(clock, status, maxAlarmCount) {
       const expiresAtMs = fixed?.expiresAtMs ?? alarm.atMs + relative.timeoutMs;
       stopAlarm(alarm.id);
       if (atMs < expiresAtMs) {
-        addAlarm({ ...alarm, id: randomUUID(), schedule: { fixed: { atMs, expiresAtMs } } });
+        addAlarm({
+          ...alarm,
+          id: randomUUID(),
+          schedule: { fixed: { atMs, expiresAtMs } },
+        });
       }
     },
   };

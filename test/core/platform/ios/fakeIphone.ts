@@ -1,7 +1,11 @@
 import { createEmitter } from "../../../../dev/fakes/emitter";
 import { createIosScheduler } from "../../../../src/core/platform/ios/scheduler";
 import { createFakeClock } from "../../../fakes/fakeClock";
-import { FIRST_RING_TIME, START_TIME } from "../schedulerFixtures";
+import {
+  createScheduledAlarm,
+  FIRST_RING_TIME,
+  START_TIME,
+} from "../schedulerFixtures";
 import { createFakeAlarmKit } from "./fakeAlarmKit";
 import { createFakeNotifyKit } from "./fakeNotifyKit";
 
@@ -22,7 +26,10 @@ const TEXT = {
 };
 
 /** The system state of an iPhone, which outlives each app process. */
-export function createFakeIphone(alarmKitMode, clock = createFakeClock(START_TIME, "Europe/Berlin")) {
+export function createFakeIphone(
+  alarmKitMode,
+  clock = createFakeClock(START_TIME, "Europe/Berlin"),
+) {
   const { center, notifee, library } = createFakeNotifyKit(clock);
   const { manager, alarmKit } =
     alarmKitMode === "full"
@@ -43,13 +50,15 @@ export function createFakeIphone(alarmKitMode, clock = createFakeClock(START_TIM
     /** Starts a new process and returns its services. The previous one gets no more events. */
     launchApp() {
       const appProcess = { foregroundEmitter: createEmitter() };
-      const ifRunning = (handler) => () => appProcess === currentProcess && handler();
+      const ifRunning = (handler) => () =>
+        appProcess === currentProcess && handler();
       currentProcess = appProcess;
       isForeground = true;
       const services = {
         clock: {
           ...clock,
-          startTimer: (delayMs, handler) => clock.startTimer(delayMs, ifRunning(handler)),
+          startTimer: (delayMs, handler) =>
+            clock.startTimer(delayMs, ifRunning(handler)),
           onChange: (handler) => clock.onChange(ifRunning(handler)),
         },
         lifecycle: {
@@ -81,12 +90,28 @@ export function createFakeIphone(alarmKitMode, clock = createFakeClock(START_TIM
     },
 
     getNotificationTimesMs: () =>
-      [...center.pending.values()].map(({ trigger }) => trigger.timestamp).sort((a, b) => a - b),
+      [...center.pending.values()]
+        .map(({ trigger }) => trigger.timestamp)
+        .sort((a, b) => a - b),
     /** Returns the time of the earliest notification or system alarm; Infinity if there is none. */
     getNextAlertMs: () =>
-      Math.min(...phone.getNotificationTimesMs(), ...manager.getAlarms().map(({ atMs }) => atMs)),
+      Math.min(
+        ...phone.getNotificationTimesMs(),
+        ...manager.getAlarms().map(({ atMs }) => atMs),
+      ),
     getScheduledIds: () =>
-      [...center.pending.keys(), ...manager.getAlarms().map(({ id }) => id)].sort(),
+      [
+        ...center.pending.keys(),
+        ...manager.getAlarms().map(({ id }) => id),
+      ].sort(),
   };
   return phone;
+}
+
+/** Schedules a daily 07:00 alarm on a new phone. */
+export async function scheduleAlarm(alarmKitMode, overrides = {}) {
+  const phone = createFakeIphone(alarmKitMode);
+  const { scheduler } = phone.launchApp();
+  await scheduler.schedule(createScheduledAlarm(overrides));
+  return { phone, scheduler };
 }

@@ -35,7 +35,10 @@ export function createFakeNotifyKit(clock) {
         throw new Error("'trigger.timestamp' date must be in the future.");
       }
       center.pending.set(notification.id, { notification, trigger });
-      center.maxPendingCount = Math.max(center.maxPendingCount, center.pending.size);
+      center.maxPendingCount = Math.max(
+        center.maxPendingCount,
+        center.pending.size,
+      );
     }),
     getTriggerNotificationIds: async () => [...center.pending.keys()],
     getTriggerNotifications: jest.fn(async () => [...center.pending.values()]),

@@ -19,11 +19,14 @@ test.each([
   },
 );
 
-test.each(["granted", "denied", "undetermined"])("reports systemAlarms %s", async (status) => {
-  const { scheduler } = createFakeIphone(status).launchApp();
+test.each(["granted", "denied", "undetermined"])(
+  "reports systemAlarms %s",
+  async (status) => {
+    const { scheduler } = createFakeIphone(status).launchApp();
 
-  expect((await scheduler.getStatus()).systemAlarms).toBe(status);
-});
+    expect((await scheduler.getStatus()).systemAlarms).toBe(status);
+  },
+);
 
 test.each([
   ["granted", "undetermined", 1],
@@ -38,7 +41,9 @@ test.each([
 
     await phone.launchApp().scheduler.requestPermission();
 
-    expect(phone.alarmKit.requestAuthorization).toHaveBeenCalledTimes(expectedCount);
+    expect(phone.alarmKit.requestAuthorization).toHaveBeenCalledTimes(
+      expectedCount,
+    );
   },
 );
 

@@ -1,7 +1,11 @@
 import { createPlan } from "../../../../src/core/platform/ios/plan";
 import { getActiveRing } from "../../../../src/core/scheduling/ring";
 import { getAllTriggers } from "../../../../src/core/scheduling/triggers";
-import { createRingingSession, createScheduledAlarm, START_TIME } from "../schedulerFixtures";
+import {
+  createRingingSession,
+  createScheduledAlarm,
+  START_TIME,
+} from "../schedulerFixtures";
 import { FIRST_RING_MS, toRingSeconds } from "./fakeIphone";
 
 const DAY_SECONDS = 86_400;
@@ -16,26 +20,44 @@ function planAlarms(...overridesList) {
 }
 
 function planRings(seconds, sessions = [createRingingSession()]) {
-  const time = { nowMs: FIRST_RING_MS + seconds * 1000, timeZone: "Europe/Berlin" };
+  const time = {
+    nowMs: FIRST_RING_MS + seconds * 1000,
+    timeZone: "Europe/Berlin",
+  };
   return createPlan([], sessions.map(getActiveRing), time);
 }
 
-const getNotificationSeconds = (plan) => plan.notifications.map(({ atMs }) => toRingSeconds(atMs));
+const getNotificationSeconds = (plan) =>
+  plan.notifications.map(({ atMs }) => toRingSeconds(atMs));
 const getFixedSeconds = (plan) =>
-  plan.systemAlarms.flatMap(({ schedule: { fixed } }) => (fixed ? toRingSeconds(fixed.atMs) : []));
-const getRelativeSchedules = (plan) => plan.systemAlarms.flatMap(({ schedule }) => schedule.relative ?? []);
+  plan.systemAlarms.flatMap(({ schedule: { fixed } }) =>
+    fixed ? toRingSeconds(fixed.atMs) : [],
+  );
+const getRelativeSchedules = (plan) =>
+  plan.systemAlarms.flatMap(({ schedule }) => schedule.relative ?? []);
 const createChain = (startSeconds, length) =>
   Array.from({ length }, (_, index) => startSeconds + index * 30);
 
 describe("notifications", () => {
   test("form a 10-minute chain, then a 5-minute chain, then one per ring", () => {
-    const plan = planAlarms(ONE_TIME, { ...ONE_TIME, hour: 8 }, { ...ONE_TIME, hour: 9 });
+    const plan = planAlarms(
+      ONE_TIME,
+      { ...ONE_TIME, hour: 8 },
+      { ...ONE_TIME, hour: 9 },
+    );
 
-    expect(getNotificationSeconds(plan)).toEqual([...createChain(0, 21), ...createChain(3600, 11), 7200]);
+    expect(getNotificationSeconds(plan)).toEqual([
+      ...createChain(0, 21),
+      ...createChain(3600, 11),
+      7200,
+    ]);
   });
 
   test("form one chain for simultaneous rings", () => {
-    expect(getNotificationSeconds(planAlarms(ONE_TIME, ONE_TIME))).toEqual([0, ...createChain(0, 21)]);
+    expect(getNotificationSeconds(planAlarms(ONE_TIME, ONE_TIME))).toEqual([
+      0,
+      ...createChain(0, 21),
+    ]);
   });
 
   test("of a started ring begin 60 s after its last interaction", () => {
@@ -47,7 +69,9 @@ describe("notifications", () => {
   });
 
   test("alternate between overlapping rings", () => {
-    const sessions = ["alarm-1", "alarm-2"].map((alarmId) => createRingingSession({ alarmId }));
+    const sessions = ["alarm-1", "alarm-2"].map((alarmId) =>
+      createRingingSession({ alarmId }),
+    );
 
     const [first, second] = planRings(1, sessions).notifications;
 
@@ -59,13 +83,21 @@ describe("system alarms", () => {
   test("merge the weekdays of alarms with the same time, tone and label", () => {
     const plan = planAlarms({ repeatDays: [1, 3] }, { repeatDays: [2] });
 
-    expect(getRelativeSchedules(plan)).toMatchObject([{ hour: 7, minute: 0, weekdays: [1, 2, 3] }]);
+    expect(getRelativeSchedules(plan)).toMatchObject([
+      { hour: 7, minute: 0, weekdays: [1, 2, 3] },
+    ]);
   });
 
   test("assign a shared weekday to one of two tones", () => {
-    const plan = planAlarms({ repeatDays: [1, 2] }, { repeatDays: [2, 3], toneId: "arcade" });
+    const plan = planAlarms(
+      { repeatDays: [1, 2] },
+      { repeatDays: [2, 3], toneId: "arcade" },
+    );
 
-    expect(getRelativeSchedules(plan)).toMatchObject([{ weekdays: [1, 2] }, { weekdays: [3] }]);
+    expect(getRelativeSchedules(plan)).toMatchObject([
+      { weekdays: [1, 2] },
+      { weekdays: [3] },
+    ]);
   });
 
   test("follow the next ring after 2, 5 and 10 minutes", () => {
@@ -77,7 +109,9 @@ describe("system alarms", () => {
   });
 
   test("use a relative schedule without weekdays for a one-time alarm", () => {
-    expect(getRelativeSchedules(planAlarms(ONE_TIME))).toMatchObject([{ hour: 7, weekdays: [] }]);
+    expect(getRelativeSchedules(planAlarms(ONE_TIME))).toMatchObject([
+      { hour: 7, weekdays: [] },
+    ]);
   });
 
   test("use a fixed date for a one-time alarm that is over a day away", () => {
@@ -95,7 +129,9 @@ describe("system alarms", () => {
   test("use fixed dates for the weeks after a skipped date", () => {
     const plan = planAlarms({ repeatDays: [1, 2], skippedDate: "2027-01-11" });
 
-    expect(getFixedSeconds(plan)).toEqual(expect.arrayContaining([7 * DAY_SECONDS, 14 * DAY_SECONDS]));
+    expect(getFixedSeconds(plan)).toEqual(
+      expect.arrayContaining([7 * DAY_SECONDS, 14 * DAY_SECONDS]),
+    );
   });
 
   test("of a started ring repeat every 2 minutes from 60 s", () => {

@@ -9,7 +9,10 @@ import { assertProperty, createScheduledPhone } from "./generatedScenarios";
 function listOccurrences(alarm, time, endMs) {
   const atMs = getNextOccurrence(alarm, time)?.atMs ?? Infinity;
   return atMs < endMs
-    ? [{ label: alarm.label, atMs }, ...listOccurrences(alarm, { ...time, nowMs: atMs }, endMs)]
+    ? [
+        { label: alarm.label, atMs },
+        ...listOccurrences(alarm, { ...time, nowMs: atMs }, endMs),
+      ]
     : [];
 }
 
@@ -32,7 +35,10 @@ async function getExpectedIds({ phone, alarmKitMode, time }, alarms, sessions) {
     alarms.map((alarm) => ({ ...alarm, dueAfter: toTimestamp(nowMs) })),
     sessions,
   );
-  const reference = await createScheduledPhone(alarmKitMode, triggers, { ...time, nowMs });
+  const reference = await createScheduledPhone(alarmKitMode, triggers, {
+    ...time,
+    nowMs,
+  });
   return reference.phone.getScheduledIds();
 }
 
@@ -60,19 +66,27 @@ test("alerts first at the next occurrence", () =>
 test("follows the next occurrence with a notification every 30 s for over 5 minutes", () =>
   assertProperty(1, (scenario) => {
     const nextMs = getNextOccurrenceMs(scenario);
-    const expectedTimesMs = Array.from({ length: 11 }, (_, index) => nextMs + (index + 1) * 30_000);
+    const expectedTimesMs = Array.from(
+      { length: 11 },
+      (_, index) => nextMs + (index + 1) * 30_000,
+    );
 
-    expect(scenario.phone.getNotificationTimesMs()).toEqual(expect.arrayContaining(expectedTimesMs));
+    expect(scenario.phone.getNotificationTimesMs()).toEqual(
+      expect.arrayContaining(expectedTimesMs),
+    );
   }));
 
 test("never leaves out an occurrence in favour of a later one", () =>
   assertProperty(1, ({ phone, scheduler, alarms, time }) => {
     const endMs = scheduler.getCoverageEndMs() ?? Infinity;
-    const occurrences = alarms.flatMap((alarm) => listOccurrences(alarm, time, endMs));
+    const occurrences = alarms.flatMap((alarm) =>
+      listOccurrences(alarm, time, endMs),
+    );
     const hasNotification = ({ label, atMs }) =>
       [...phone.center.pending.values()].some(
         ({ notification, trigger }) =>
-          notification.title === label && [0, 30_000].includes(trigger.timestamp - atMs),
+          notification.title === label &&
+          [0, 30_000].includes(trigger.timestamp - atMs),
       );
 
     expect(occurrences.filter(hasNotification)).toEqual(occurrences);
@@ -82,7 +96,9 @@ test("has no two system alarms in one minute", () =>
   assertProperty(1, async (scenario) => {
     await startNextRings(scenario);
 
-    const minutes = scenario.phone.manager.getAlarms().map(({ atMs }) => Math.floor(atMs / 60_000));
+    const minutes = scenario.phone.manager
+      .getAlarms()
+      .map(({ atMs }) => Math.floor(atMs / 60_000));
 
     expect(minutes).toEqual([...new Set(minutes)]);
   }));
@@ -93,7 +109,9 @@ test("keeps nothing of a dismissed ring", () =>
 
     await scenario.scheduler.finishRings(rings.map(getRingId));
 
-    expect(scenario.phone.getScheduledIds()).toEqual(await getExpectedIds(scenario, scenario.alarms, []));
+    expect(scenario.phone.getScheduledIds()).toEqual(
+      await getExpectedIds(scenario, scenario.alarms, []),
+    );
   }));
 
 test("keeps only the snooze of a snoozed ring", () =>
@@ -109,19 +127,25 @@ test("keeps only the snooze of a snoozed ring", () =>
     await scenario.scheduler.scheduleSnooze(session);
     await scenario.scheduler.finishRings(rings.map(getRingId));
 
-    expect(scenario.phone.getScheduledIds()).toEqual(await getExpectedIds(scenario, scenario.alarms, [session]));
+    expect(scenario.phone.getScheduledIds()).toEqual(
+      await getExpectedIds(scenario, scenario.alarms, [session]),
+    );
   }));
 
 test("keeps nothing of an alarm that is switched off or deleted", () =>
   assertProperty(1, async (scenario) => {
     const { phone, scheduler, alarms, time } = scenario;
     const nextMs = getNextOccurrenceMs(scenario);
-    const nextAlarm = alarms.find((alarm) => getNextOccurrence(alarm, time).atMs === nextMs);
+    const nextAlarm = alarms.find(
+      (alarm) => getNextOccurrence(alarm, time).atMs === nextMs,
+    );
     const otherAlarms = alarms.filter((alarm) => alarm !== nextAlarm);
 
     await scheduler.cancel(getAllTriggers([nextAlarm], []).map(({ id }) => id));
 
-    expect(phone.getScheduledIds()).toEqual(await getExpectedIds(scenario, otherAlarms, []));
+    expect(phone.getScheduledIds()).toEqual(
+      await getExpectedIds(scenario, otherAlarms, []),
+    );
   }));
 
 test("changes nothing when a new process plans the same triggers", () =>
@@ -129,7 +153,9 @@ test("changes nothing when a new process plans the same triggers", () =>
     const expectedIds = phone.getScheduledIds();
     phone.notifee.createTriggerNotification.mockClear();
 
-    await phone.launchApp().scheduler.replaceTriggers(getAllTriggers(alarms, []).reverse());
+    await phone
+      .launchApp()
+      .scheduler.replaceTriggers(getAllTriggers(alarms, []).reverse());
 
     expect(phone.getScheduledIds()).toEqual(expectedIds);
     expect(phone.notifee.createTriggerNotification).not.toHaveBeenCalled();

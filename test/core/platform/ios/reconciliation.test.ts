@@ -1,20 +1,26 @@
 import { getAllTriggers } from "../../../../src/core/scheduling/triggers";
-import { createScheduledAlarm, createSnoozedSession, FIRST_RING_ID } from "../schedulerFixtures";
-import { createFakeIphone, FIRST_RING_MS, toRingSeconds } from "./fakeIphone";
+import {
+  createScheduledAlarm,
+  createSnoozedSession,
+  FIRST_RING_ID,
+} from "../schedulerFixtures";
+import {
+  createFakeIphone,
+  FIRST_RING_MS,
+  scheduleAlarm,
+  toRingSeconds,
+} from "./fakeIphone";
 
-async function scheduleAlarm(alarmKitMode, overrides = {}) {
-  const phone = createFakeIphone(alarmKitMode);
-  const { scheduler } = phone.launchApp();
-  await scheduler.schedule(createScheduledAlarm(overrides));
-  return { phone, scheduler };
-}
-
-const getFirstNotification = (phone) => [...phone.center.pending.values()][0].notification;
+const getFirstNotification = (phone) =>
+  [...phone.center.pending.values()][0].notification;
 
 describe("notifications", () => {
   test("are time-sensitive, with the literal label and the chosen tone", async () => {
     const label = "<b>100%</b> {{count}} 🌅";
-    const { phone } = await scheduleAlarm("denied", { label, toneId: "arcade" });
+    const { phone } = await scheduleAlarm("denied", {
+      label,
+      toneId: "arcade",
+    });
 
     expect(getFirstNotification(phone)).toMatchObject({
       title: label,
@@ -33,11 +39,16 @@ describe("notifications", () => {
     ["denied", 0],
     ["unsupported", 0],
     ["full", 0],
-  ])("with AlarmKit %s start %i s after the alarm time", async (alarmKitMode, expectedSeconds) => {
-    const { phone } = await scheduleAlarm(alarmKitMode);
+  ])(
+    "with AlarmKit %s start %i s after the alarm time",
+    async (alarmKitMode, expectedSeconds) => {
+      const { phone } = await scheduleAlarm(alarmKitMode);
 
-    expect(toRingSeconds(phone.getNotificationTimesMs()[0])).toBe(expectedSeconds);
-  });
+      expect(toRingSeconds(phone.getNotificationTimesMs()[0])).toBe(
+        expectedSeconds,
+      );
+    },
+  );
 
   test("start at the alarm time when AlarmKit rejects", async () => {
     const phone = createFakeIphone("granted");
@@ -64,7 +75,9 @@ describe("notifications", () => {
   test("of later days are kept when lastOccurrenceKey changes", async () => {
     const { phone, scheduler } = await scheduleAlarm("unsupported");
     const lastId = phone.getScheduledIds().at(-1);
-    const alarm = createScheduledAlarm({ lastOccurrenceKey: "2027-01-11T07:00" });
+    const alarm = createScheduledAlarm({
+      lastOccurrenceKey: "2027-01-11T07:00",
+    });
 
     await scheduler.schedule(alarm);
 
@@ -82,15 +95,21 @@ describe("notifications", () => {
 
   test("reject schedule when iOS refuses a request", async () => {
     const { phone, scheduler } = await scheduleAlarm("granted");
-    phone.notifee.createTriggerNotification.mockRejectedValue(new Error("refused"));
+    phone.notifee.createTriggerNotification.mockRejectedValue(
+      new Error("refused"),
+    );
 
-    await expect(scheduler.schedule(createScheduledAlarm({ hour: 6 }))).rejects.toThrow("refused");
+    await expect(
+      scheduler.schedule(createScheduledAlarm({ hour: 6 })),
+    ).rejects.toThrow("refused");
   });
 
   test("of a finished ring are cancelled even if iOS refuses new requests", async () => {
     const { phone, scheduler } = await scheduleAlarm("unsupported");
     phone.advanceToRingSeconds(10);
-    phone.notifee.createTriggerNotification.mockRejectedValue(new Error("refused"));
+    phone.notifee.createTriggerNotification.mockRejectedValue(
+      new Error("refused"),
+    );
 
     await Promise.allSettled([scheduler.finishRings([FIRST_RING_ID])]);
 
@@ -100,7 +119,10 @@ describe("notifications", () => {
 
 describe("system alarms", () => {
   test("have the fields that AlarmRequest decodes", async () => {
-    const { phone } = await scheduleAlarm("granted", { label: "Exam", repeatDays: [1] });
+    const { phone } = await scheduleAlarm("granted", {
+      label: "Exam",
+      repeatDays: [1],
+    });
 
     expect(JSON.parse(phone.alarmKit.scheduleAlarm.mock.calls[0][0])).toEqual({
       id: expect.stringMatching(/^[0-9a-f-]{36}$/),
@@ -108,7 +130,9 @@ describe("system alarms", () => {
       soundFile: "first_light.wav",
       openButton: "Walk to stop",
       stopButton: "Stop",
-      schedule: { relative: { hour: 7, minute: 0, weekdays: [1], timeoutMs: 3_600_000 } },
+      schedule: {
+        relative: { hour: 7, minute: 0, weekdays: [1], timeoutMs: 3_600_000 },
+      },
     });
   });
 
@@ -117,7 +141,9 @@ describe("system alarms", () => {
 
     await scheduler.schedule(createScheduledAlarm({ id: "alarm-2" }));
 
-    expect(phone.manager.getAlarms().map(({ atMs }) => toRingSeconds(atMs))).toEqual([0, 120]);
+    expect(
+      phone.manager.getAlarms().map(({ atMs }) => toRingSeconds(atMs)),
+    ).toEqual([0, 120]);
   });
 
   test("after a rejected one are still scheduled", async () => {
