@@ -1,8 +1,7 @@
 // Runs the patched react-native-sensors package on a fake of its native module.
 import { createEmitter } from "../../../dev/fakes/emitter";
 import { createSensorMotionSource } from "../../../src/core/platform/sensorMotionSource";
-
-const flushPromises = () => new Promise(setImmediate);
+import { flushPromises } from "../../fakes/flushPromises";
 
 let readings, nativeSensor, sensors, onSample, onUnavailable, logError;
 
