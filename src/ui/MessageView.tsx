@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "./Text";
+import { SPACING } from "./tokens";
+
+interface MessageViewProps {
+  illustration?: ReactNode;
+  title: string;
+  body: string;
+  /** The action that resolves the state. */
+  children: ReactNode;
+}
+
+/** An empty or error state that fills the space it is given. */
+export function MessageView({
+  illustration,
+  title,
+  body,
+  children,
+}: MessageViewProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      {illustration}
+      <View style={styles.text}>
+        <Text role="heading" size="headline" weight="semiBold" isCentered>
+          {title}
+        </Text>
+        <Text color="onSurfaceVariant" isCentered>
+          {body}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.xl,
+    padding: SPACING.sm,
+  },
+  text: { width: "100%", maxWidth: 320, gap: SPACING.sm },
+});
