@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { formatWakeDuration } from "../../../core/i18n/format";
+import {
+  getMedianWakeDurationMs,
+  getWakeDurationMs,
+} from "../../../core/session/history";
+import type { RingSession } from "../../../models/RingSession";
+import { Text } from "../../../ui/Text";
+import { RADII, SPACING } from "../../../ui/tokens";
+import { useColors } from "../../../ui/useColors";
+
+const CHART_HEIGHT_DP = 52;
+const MIN_BAR_HEIGHT_DP = 8;
+
+/** One bar a session, oldest first, beside the median. A missed session is an outlined bar. */
+export function HistoryChart({
+  sessions,
+}: {
+  sessions: RingSession[];
+}): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const medianMs = getMedianWakeDurationMs(sessions);
+  const durationsMs = sessions.map(getWakeDurationMs);
+  const maxDurationMs = Math.max(
+    1,
+    ...durationsMs.map((durationMs) => durationMs ?? 0),
+  );
+  const missedCount = durationsMs.filter(
+    (durationMs) => durationMs === null,
+  ).length;
+  const getBarHeight = (durationMs: number): number =>
+    MIN_BAR_HEIGHT_DP +
+    ((CHART_HEIGHT_DP - MIN_BAR_HEIGHT_DP) * durationMs) / maxDurationMs;
+
+  return (
+    <View style={styles.summary}>
+      <View accessible style={styles.median}>
+        <Text size="header" weight="medium">
+          {medianMs === null
+            ? t("history.noWalks")
+            : formatWakeDuration(medianMs)}
+        </Text>
+        <Text size="caption" color="onSurfaceVariant">
+          {t("history.typical")}
+        </Text>
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={t("history.chart", { count: sessions.length, missedCount })}
+        style={styles.chart}
+      >
+        {durationsMs.map((durationMs, index) => (
+          <View
+            key={sessions[index].id}
+            style={[
+              styles.bar,
+              durationMs === null
+                ? [styles.missedBar, { borderColor: colors.error }]
+                : {
+                    height: getBarHeight(durationMs),
+                    backgroundColor: colors.primary,
+                  },
+            ]}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.lg,
+  },
+  median: { flexGrow: 1, flexShrink: 1 },
+  chart: {
+    flexShrink: 1,
+    height: CHART_HEIGHT_DP,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: SPACING.xs,
+  },
+  bar: { flexShrink: 1, width: 10, borderRadius: RADII.full },
+  missedBar: { height: CHART_HEIGHT_DP, borderWidth: 1.5 },
+});
