@@ -5,6 +5,10 @@ import {
   deactivateKeepAwake,
 } from "@sayem314/react-native-keep-awake";
 import { AppRegistry, Platform } from "react-native";
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from "react-native-safe-area-context";
 import * as sensors from "react-native-sensors";
 
 import { name as appName } from "./app.json";
@@ -29,6 +33,10 @@ const deviceServices = {
 
 const services = { ...deviceServices, ...createAlarmServices(deviceServices) };
 
-const Root = () => <App services={services} />;
+const Root = () => (
+  <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <App services={services} />
+  </SafeAreaProvider>
+);
 
 AppRegistry.registerComponent(appName, () => Root);
