@@ -1,0 +1,87 @@
+@font-face {
+  font-family: Outfit-Light;
+  src: url("../assets/fonts/Outfit-Light.ttf");
+}
+@font-face {
+  font-family: Outfit-Regular;
+  src: url("../assets/fonts/Outfit-Regular.ttf");
+}
+@font-face {
+  font-family: Outfit-Medium;
+  src: url("../assets/fonts/Outfit-Medium.ttf");
+}
+@font-face {
+  font-family: Outfit-SemiBold;
+  src: url("../assets/fonts/Outfit-SemiBold.ttf");
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url("../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf");
+}
+
+:root {
+  color-scheme: light dark;
+}
+
+body {
+  height: 100dvh;
+  margin: 0;
+  overflow: hidden;
+  background: light-dark(#e9e6f0, #09081a);
+}
+
+/* react-native-web appends each Modal to <body>. The transform confines it to the phone. */
+.phone,
+body > div:has([aria-modal]) {
+  position: fixed;
+  inset: 0;
+  display: flex;
+  overflow: hidden;
+  transform: translateZ(0);
+}
+
+.system-bars {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  align-items: flex-start;
+  gap: 4px;
+  padding: 20px 30px;
+  color: white;
+  font: 15px/16px Outfit-Medium;
+  mix-blend-mode: difference;
+  pointer-events: none;
+}
+.system-bars::before {
+  content: attr(data-time);
+  flex: 1;
+}
+.system-bars::after {
+  content: "";
+  position: absolute;
+  inset: auto 33% 8px;
+  height: 4px;
+  border-radius: 2px;
+  background: #999;
+}
+
+@media (width >= 860px) {
+  :root {
+    --phone-height: min(844px, 100dvh - 2 * 24px);
+    --phone-top: calc((100dvh - var(--phone-height)) / 2);
+  }
+
+  .phone,
+  body > div:has([aria-modal]) {
+    inset: var(--phone-top) auto auto calc(50% - 410px);
+    width: 390px;
+    height: var(--phone-height);
+    border-radius: 44px;
+  }
+  .phone {
+    box-shadow:
+      0 0 0 8px #05040f,
+      0 0 0 10px #4a4770,
+      0 24px 70px #0007;
+  }
+}
