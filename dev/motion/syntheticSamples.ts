@@ -1,68 +1,73 @@
-import {
-  GRAVITY_G,
-  SAMPLE_INTERVAL_MS,
-} from "../../src/core/motion/thresholds";
 import type { MotionSample } from "../../src/core/motion/types";
+import {
+  concatenateWaveforms,
+  createPause,
+  createPulseTrain,
+  createSineWave,
+  sampleWaveform,
+} from "./waveforms";
 
-const STEP_INTERVAL_MS = 580;
-const PADDING_MS = 300;
+const CADENCE_HZ = 1.7;
+const FIRM_STEP_G = 0.55;
+const GENTLE_STEP_G = 0.18;
+const WALK_PADDING_MS = 300;
 
-function createVerticalSamples(
-  durationMs: number,
-  getAccelerationG: (timeMs: number) => number,
-): MotionSample[] {
-  return Array.from(
-    { length: Math.round(durationMs / SAMPLE_INTERVAL_MS) },
-    (_, index) => {
-      const t = index * SAMPLE_INTERVAL_MS;
-      return { x: 0, y: 0, z: GRAVITY_G + getAccelerationG(t), t };
-    },
-  );
-}
+const SHAKE = { cycleCount: 5, frequencyHz: 5, amplitudeG: 2.5 };
+// Outlasts the suspension of step counting that follows a shake.
+const SHAKE_TAIL_MS = 1200;
 
-function createWaveSamples(
-  cycleCount: number,
-  periodMs: number,
+const TILT_RADIANS = 0.6;
+const ROTATION_MS_PER_RADIAN = 500;
+const WOBBLE_MS_PER_RADIAN = 370;
+const WOBBLE_RADIANS = 0.3;
+
+function createStepSamples(
+  stepCount: number,
   amplitudeG: number,
 ): MotionSample[] {
-  return createVerticalSamples(
-    cycleCount * periodMs + 2 * PADDING_MS,
-    (timeMs) => {
-      const phase = (timeMs - PADDING_MS) / periodMs;
-      return phase > 0 && phase < cycleCount
-        ? amplitudeG * Math.sin(2 * Math.PI * phase)
-        : 0;
-    },
-  );
+  const padding = createPause(WALK_PADDING_MS);
+  const steps = createPulseTrain({
+    cycleCount: stepCount,
+    frequencyHz: CADENCE_HZ,
+    amplitudeG,
+  });
+  return sampleWaveform(concatenateWaveforms(padding, steps, padding));
 }
 
+/** Credits exactly stepCount steps when stepCount is at least 4. */
 export function createWalkSamples(stepCount: number): MotionSample[] {
-  return createWaveSamples(stepCount, STEP_INTERVAL_MS, 0.2);
+  return createStepSamples(stepCount, FIRM_STEP_G);
 }
 
+/** Credits no step at stepSensitivity 1 and every step from 5 to 10. */
 export function createGentleWalkSamples(stepCount: number): MotionSample[] {
-  return createWaveSamples(stepCount, STEP_INTERVAL_MS, 0.06);
+  return createStepSamples(stepCount, GENTLE_STEP_G);
 }
 
+/** Causes one penalty and no step. */
 export function createShakeSamples(): MotionSample[] {
-  return createWaveSamples(5, 200, 2.5).concat(
-    createStillSamples(1000).map((sample) => ({
-      ...sample,
-      t: sample.t + 1600,
-    })),
+  return sampleWaveform(
+    concatenateWaveforms(createSineWave(SHAKE), createPause(SHAKE_TAIL_MS)),
   );
 }
 
 export function createStillSamples(durationMs: number): MotionSample[] {
-  return createVerticalSamples(durationMs, () => 0);
+  return sampleWaveform(createPause(durationMs));
 }
 
-/** A phone that is tilted back and forth. Rotation keeps the magnitude at 1 g. */
+/** A tilted phone that turns at an uneven speed: movement, with a constant magnitude. */
 export function createIrregularMotionSamples(
   durationMs: number,
 ): MotionSample[] {
   return createStillSamples(durationMs).map(({ t }) => {
-    const angle = t / 500 + 0.3 * Math.sin(t / 370);
-    return { x: 0.6 * Math.cos(angle), y: 0.6 * Math.sin(angle), z: 0.8, t };
+    const azimuthRadians =
+      t / ROTATION_MS_PER_RADIAN +
+      WOBBLE_RADIANS * Math.sin(t / WOBBLE_MS_PER_RADIAN);
+    return {
+      x: Math.sin(TILT_RADIANS) * Math.cos(azimuthRadians),
+      y: Math.sin(TILT_RADIANS) * Math.sin(azimuthRadians),
+      z: Math.cos(TILT_RADIANS),
+      t,
+    };
   });
 }

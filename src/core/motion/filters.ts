@@ -2,7 +2,7 @@ import { SAMPLE_INTERVAL_MS, SAMPLE_RATE_HZ } from "./thresholds";
 import type { Vector } from "./vector";
 
 /** Takes the next input value at SAMPLE_RATE_HZ and returns the next output value. */
-export type Filter<Value = number> = (input: Value) => Value;
+type Filter<Value = number> = (input: Value) => Value;
 
 /** Second-order Butterworth low-pass, in steady state at initialValue. */
 export function createLowPassFilter(
@@ -25,14 +25,14 @@ export function createLowPassFilter(
   };
 }
 
-export function createVectorLowPassFilter(
+/** Two Butterworth sections in series, for twice the roll-off. */
+export function createCascadedLowPassFilter(
   cutoffHz: number,
-  initialValue: Vector,
-): Filter<Vector> {
-  const filterX = createLowPassFilter(cutoffHz, initialValue.x);
-  const filterY = createLowPassFilter(cutoffHz, initialValue.y);
-  const filterZ = createLowPassFilter(cutoffHz, initialValue.z);
-  return ({ x, y, z }) => ({ x: filterX(x), y: filterY(y), z: filterZ(z) });
+  initialValue: number,
+): Filter {
+  const applyFirstSection = createLowPassFilter(cutoffHz, initialValue);
+  const applySecondSection = createLowPassFilter(cutoffHz, initialValue);
+  return (input) => applySecondSection(applyFirstSection(input));
 }
 
 export function createExponentialAverage(
@@ -58,4 +58,28 @@ export function createMedianFilter(initialValue: number): Filter {
     previous = input;
     return Math.min(Math.max(input, lowerBound), upperBound);
   };
+}
+
+/** Second difference, which is large for impacts and vibration and small for body movement. */
+export function createSecondDifferenceFilter(initialValue: number): Filter {
+  let previous = initialValue;
+  let previousDifference = 0;
+  return (input) => {
+    const difference = input - previous;
+    const secondDifference = difference - previousDifference;
+    previous = input;
+    previousDifference = difference;
+    return secondDifference;
+  };
+}
+
+/** Applies a separate filter from createFilter to each axis. */
+export function createVectorFilter(
+  createFilter: (initialValue: number) => Filter,
+  initialValue: Vector,
+): Filter<Vector> {
+  const filterX = createFilter(initialValue.x);
+  const filterY = createFilter(initialValue.y);
+  const filterZ = createFilter(initialValue.z);
+  return ({ x, y, z }) => ({ x: filterX(x), y: filterY(y), z: filterZ(z) });
 }

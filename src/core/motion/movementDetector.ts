@@ -1,27 +1,78 @@
-import { createVectorLowPassFilter } from "./filters";
+import {
+  createCascadedLowPassFilter,
+  createSecondDifferenceFilter,
+  createVectorFilter,
+} from "./filters";
+import type { SampleHandler } from "./resampler";
 import { SAMPLE_INTERVAL_MS } from "./thresholds";
-import { getDistance, type Vector } from "./vector";
+import type { MotionListener, MotionSample } from "./types";
+import { getDistance, getMagnitude, type Vector } from "./vector";
 
-const WINDOW_MS = 240;
-const CUTOFF_HZ = 2;
-const MIN_CHANGE_G = 0.015;
+const WINDOW_SAMPLE_COUNT = 12;
+const MOVEMENT_CUTOFF_HZ = 2;
+const FILTER_SETTLING_MS = 500;
+const MIN_CHANGE_G = 0.02;
+const NOISE_DECAY_PER_WINDOW = 0.5;
+const START_CHANGE_TO_NOISE_RATIO = 1.5;
+const STOP_CHANGE_TO_NOISE_RATIO = 0.3;
 
+interface MovementWindow {
+  start: Vector;
+  sampleCount: number;
+  /** Largest distance of the low-passed acceleration from start. */
+  changeG: number;
+  /** Mean magnitude of the second difference. */
+  noiseG: number;
+}
+
+function createWindow(start: Vector): MovementWindow {
+  return { start, sampleCount: 0, changeG: 0, noiseG: 0 };
+}
+
+/**
+ * Reports each window in which the low-passed acceleration changes, as it does
+ * when the phone tilts or travels. Vibration leaks through the low-pass, so the
+ * change must also exceed the noise, with hysteresis.
+ */
 export function createMovementDetector(
-  initialValue: Vector,
-  onMovement: (durationMs: number) => void,
-): (sample: Vector) => void {
-  const applyLowPass = createVectorLowPassFilter(CUTOFF_HZ, initialValue);
-  let windowStart = initialValue;
-  let elapsedMs = 0;
-  let hasMoved = false;
+  firstSample: MotionSample,
+  listener: MotionListener,
+): SampleHandler {
+  const applyLowPass = createVectorFilter(
+    (initialG) => createCascadedLowPassFilter(MOVEMENT_CUTOFF_HZ, initialG),
+    firstSample,
+  );
+  const extractNoise = createVectorFilter(
+    createSecondDifferenceFilter,
+    firstSample,
+  );
+  let current = createWindow(firstSample);
+  let noiseEnvelopeG = 0;
+  let isMoving = false;
+
+  function evaluateWindow(): void {
+    const ratio = isMoving
+      ? STOP_CHANGE_TO_NOISE_RATIO
+      : START_CHANGE_TO_NOISE_RATIO;
+    isMoving = current.changeG > Math.max(MIN_CHANGE_G, ratio * noiseEnvelopeG);
+    if (isMoving)
+      listener.onMovement?.(WINDOW_SAMPLE_COUNT * SAMPLE_INTERVAL_MS);
+  }
+
   return (sample) => {
     const smoothed = applyLowPass(sample);
-    hasMoved ||= getDistance(smoothed, windowStart) > MIN_CHANGE_G;
-    elapsedMs += SAMPLE_INTERVAL_MS;
-    if (elapsedMs < WINDOW_MS) return;
-    if (hasMoved) onMovement(elapsedMs);
-    windowStart = smoothed;
-    elapsedMs = 0;
-    hasMoved = false;
+    const distanceG = getDistance(smoothed, current.start);
+    current.changeG = Math.max(current.changeG, distanceG);
+    current.noiseG += getMagnitude(extractNoise(sample)) / WINDOW_SAMPLE_COUNT;
+    current.sampleCount += 1;
+    if (current.sampleCount < WINDOW_SAMPLE_COUNT) return;
+
+    // The low-pass delays a vibration's leakage, so its noise must outlast it.
+    noiseEnvelopeG = Math.max(
+      current.noiseG,
+      NOISE_DECAY_PER_WINDOW * noiseEnvelopeG,
+    );
+    if (sample.t - firstSample.t >= FILTER_SETTLING_MS) evaluateWindow();
+    current = createWindow(smoothed);
   };
 }

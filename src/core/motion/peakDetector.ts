@@ -1,22 +1,30 @@
-import { GRAVITY_G } from "./thresholds";
+import { GRAVITY_G, SAMPLE_INTERVAL_MS } from "./thresholds";
 
 export interface Peak {
   timeMs: number;
   heightG: number;
 }
 
-export function createPeakDetector(): (
+type PeakDetector = (
   timeMs: number,
   signalG: number,
   thresholdG: number,
-) => Peak | null {
-  let highest: Peak | null = null;
+) => Peak | null;
+
+/**
+ * Returns the first local maximum above thresholdG, one sample after it. The
+ * signal must fall below GRAVITY_G before the next peak.
+ */
+export function createPeakDetector(): PeakDetector {
+  let previousG = GRAVITY_G;
+  let isArmed = true;
+
   return (timeMs, signalG, thresholdG) => {
-    if (signalG > (highest?.heightG ?? thresholdG))
-      highest = { timeMs, heightG: signalG };
-    if (signalG >= GRAVITY_G) return null;
-    const peak = highest;
-    highest = null;
-    return peak;
+    const heightG = previousG;
+    previousG = signalG;
+    isArmed ||= heightG < GRAVITY_G;
+    if (!isArmed || heightG <= thresholdG || signalG >= heightG) return null;
+    isArmed = false;
+    return { timeMs: timeMs - SAMPLE_INTERVAL_MS, heightG };
   };
 }

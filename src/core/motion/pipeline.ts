@@ -1,15 +1,11 @@
-import { createMedianFilter } from "./filters";
 import { createMovementDetector } from "./movementDetector";
-import { createPeakDetector } from "./peakDetector";
 import { createResampler, type SampleHandler } from "./resampler";
-import { createRhythmTracker } from "./rhythmTracker";
-import { createSignalConditioner } from "./signalConditioner";
 import {
-  getShakeThresholdG,
-  getStepThresholdG,
-  GRAVITY_G,
-  PENALTY_SUPPRESSION_MS,
-} from "./thresholds";
+  createShakeDetector,
+  getEffectiveShakeThresholdG,
+} from "./shakeDetector";
+import { createStepDetector } from "./stepDetector";
+import { PENALTY_SUPPRESSION_MS } from "./thresholds";
 import type {
   MotionListener,
   MotionPipeline,
@@ -18,53 +14,49 @@ import type {
 } from "./types";
 import { getMagnitude } from "./vector";
 
+const STEP_SUSPENSION_AFTER_SHAKE_MS = 1000;
+
+/**
+ * Detects steps, shakes and movement. The output depends only on the samples
+ * and the sensitivity; docs/step-detection.md describes the stages.
+ */
 export function createMotionPipeline(
-  initialSensitivity: Sensitivity,
+  sensitivity: Sensitivity,
   listener: MotionListener,
 ): MotionPipeline {
-  let sensitivity = initialSensitivity;
+  let { stepSensitivity, shakeSensitivity } = sensitivity;
+  let penaltyTimeMs = -Infinity;
+
+  function reportShake(timeMs: number): void {
+    // The absolute value keeps a backward clock jump from suppressing all later penalties.
+    if (Math.abs(timeMs - penaltyTimeMs) < PENALTY_SUPPRESSION_MS) return;
+    penaltyTimeMs = timeMs;
+    listener.onShake?.();
+  }
 
   function startSegment(firstSample: MotionSample): SampleHandler {
-    const conditionSignal = createSignalConditioner(getMagnitude(firstSample));
-    const detectPeak = createPeakDetector();
-    const confirmSteps = createRhythmTracker();
-    const applyMedian = createMedianFilter(GRAVITY_G);
-    const detectMovement = createMovementDetector(firstSample, (durationMs) =>
-      listener.onMovement?.(durationMs),
-    );
-    let shakeTimeMs = -Infinity;
-    let penaltyTimeMs = -Infinity;
+    const detectMovement = createMovementDetector(firstSample, listener);
+    const detectShake = createShakeDetector();
+    const stepDetector = createStepDetector(firstSample, listener);
+
     return (sample) => {
-      const magnitudeG = getMagnitude(sample);
       detectMovement(sample);
-      if (
-        applyMedian(magnitudeG) >
-        getShakeThresholdG(sensitivity.shakeSensitivity)
-      ) {
-        shakeTimeMs = sample.t;
-        if (sample.t - penaltyTimeMs >= PENALTY_SUPPRESSION_MS) {
-          penaltyTimeMs = sample.t;
-          listener.onShake?.();
-        }
-      }
-      const signalG = conditionSignal(magnitudeG, sensitivity.stepSensitivity);
-      listener.onSignal?.(sample.t, signalG);
-      const peak = detectPeak(
-        sample.t,
-        signalG,
-        getStepThresholdG(sensitivity.stepSensitivity),
+      const shakeThresholdG = getEffectiveShakeThresholdG(
+        shakeSensitivity,
+        stepDetector.isWalking(sample.t),
       );
-      if (!peak || sample.t - shakeTimeMs < 1000) return;
-      listener.onStepCandidate?.();
-      for (const step of confirmSteps(peak))
-        listener.onStep?.(step.timeMs, step.heightG);
+      if (detectShake(sample.t, getMagnitude(sample), shakeThresholdG)) {
+        stepDetector.suspendUntil(sample.t + STEP_SUSPENSION_AFTER_SHAKE_MS);
+        reportShake(sample.t);
+      }
+      stepDetector.processSample(sample, stepSensitivity);
     };
   }
 
   return {
     processSample: createResampler(startSegment),
     setSensitivity(nextSensitivity) {
-      sensitivity = nextSensitivity;
+      ({ stepSensitivity, shakeSensitivity } = nextSensitivity);
     },
   };
 }

@@ -1,12 +1,19 @@
 import { SAMPLE_INTERVAL_MS } from "./thresholds";
 import type { MotionSample } from "./types";
+import { getMagnitude } from "./vector";
 
 const MAX_GAP_MS = 500;
 
 export type SampleHandler = (sample: MotionSample) => void;
 
-function isFiniteSample({ x, y, z, t }: MotionSample): boolean {
-  return Number.isFinite(x + y + z + t);
+interface Segment {
+  emitSample: SampleHandler;
+  previous: MotionSample;
+  nextTimeMs: number;
+}
+
+function isFiniteSample(sample: MotionSample): boolean {
+  return Number.isFinite(sample.t) && Number.isFinite(getMagnitude(sample));
 }
 
 function interpolateSample(
@@ -30,11 +37,7 @@ function interpolateSample(
 export function createResampler(
   startSegment: (firstSample: MotionSample) => SampleHandler,
 ): SampleHandler {
-  let segment: {
-    emitSample: SampleHandler;
-    previous: MotionSample;
-    nextTimeMs: number;
-  } | null = null;
+  let segment: Segment | null = null;
 
   return (sample) => {
     if (!isFiniteSample(sample)) return;

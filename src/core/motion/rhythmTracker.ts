@@ -1,27 +1,100 @@
 import type { Peak } from "./peakDetector";
-import { MIN_CADENCE_HZ } from "./thresholds";
+import { GRAVITY_G, MAX_STEP_INTERVAL_MS } from "./thresholds";
 
-const CONFIRMATION_STEP_COUNT = 4;
-const MAX_INTERVAL_RATIO = 1.35;
+const MAX_DEFERRED_COUNT = 3;
+const WEAK_PEAK_RATIO = 0.3;
 
-export function createRhythmTracker(): (peak: Peak) => Peak[] {
-  let pending: Peak[] = [];
+interface Gait {
+  stepCount: number;
+  /** Limit of the longest step interval divided by the shortest. */
+  maxIntervalRatio: number;
+}
+
+const EVEN_GAIT: Gait = { stepCount: 4, maxIntervalRatio: 1.25 };
+const UNEVEN_GAIT: Gait = { stepCount: 7, maxIntervalRatio: 2 };
+
+interface RhythmTracker {
+  /** Returns the steps that the candidate confirms, oldest first. */
+  addCandidate(peak: Peak, isPlausible: boolean): Peak[];
+  resetRhythm(): void;
+}
+
+function isRegular(peaks: Peak[], { maxIntervalRatio }: Gait): boolean {
+  const intervalsMs = peaks
+    .slice(1)
+    .map(({ timeMs }, index) => timeMs - peaks[index].timeMs);
+  return (
+    Math.max(...intervalsMs) <= maxIntervalRatio * Math.min(...intervalsMs)
+  );
+}
+
+function endsWithGait(peaks: Peak[], gait: Gait): boolean {
+  return (
+    peaks.length >= gait.stepCount &&
+    isRegular(peaks.slice(-gait.stepCount), gait)
+  );
+}
+
+/** Drops the leading peaks that do not belong to the walk, such as picking up the phone. */
+function trimIrregularStart(peaks: Peak[]): Peak[] {
+  return isRegular(peaks, UNEVEN_GAIT)
+    ? peaks
+    : trimIrregularStart(peaks.slice(1));
+}
+
+/** Whether peak is far lower than the last step of each foot, as when the body comes to rest. */
+function isWeakPeak(peak: Peak, previousPeaks: Peak[]): boolean {
+  return previousPeaks.every(
+    ({ heightG }) =>
+      peak.heightG - GRAVITY_G < WEAK_PEAK_RATIO * (heightG - GRAVITY_G),
+  );
+}
+
+/**
+ * Buffers candidates until they form a gait, then confirms each as it comes.
+ * During a walk, an implausible or weak candidate is deferred until a clear
+ * step follows it.
+ */
+export function createRhythmTracker(): RhythmTracker {
   let isConfirmed = false;
-  let previousTimeMs = -Infinity;
-  return (peak) => {
-    if (peak.timeMs - previousTimeMs > 1000 / MIN_CADENCE_HZ) {
-      pending = [];
-      isConfirmed = false;
-    }
-    previousTimeMs = peak.timeMs;
-    if (isConfirmed) return [peak];
-    pending = [...pending, peak].slice(-CONFIRMATION_STEP_COUNT);
-    const intervalsMs = pending
-      .slice(1)
-      .map(({ timeMs }, index) => timeMs - pending[index].timeMs);
+  let pendingPeaks: Peak[] = [];
+  let lastTwoPeaks: Peak[] = [];
+  let expiryTimeMs = -Infinity;
+
+  function resetRhythm(): void {
+    isConfirmed = false;
+    pendingPeaks = [];
+  }
+
+  function startWalk(peak: Peak, isPlausible: boolean): Peak[] {
+    pendingPeaks = isPlausible
+      ? [...pendingPeaks, peak].slice(-UNEVEN_GAIT.stepCount)
+      : [];
     isConfirmed =
-      pending.length === CONFIRMATION_STEP_COUNT &&
-      Math.max(...intervalsMs) <= MAX_INTERVAL_RATIO * Math.min(...intervalsMs);
-    return isConfirmed ? pending : [];
+      endsWithGait(pendingPeaks, EVEN_GAIT) ||
+      endsWithGait(pendingPeaks, UNEVEN_GAIT);
+    return isConfirmed ? trimIrregularStart(pendingPeaks.splice(0)) : [];
+  }
+
+  function continueWalk(peak: Peak, isPlausible: boolean): Peak[] {
+    pendingPeaks.push(peak);
+    if (isPlausible && !isWeakPeak(peak, lastTwoPeaks)) {
+      return pendingPeaks.splice(0);
+    }
+    if (pendingPeaks.length > MAX_DEFERRED_COUNT) resetRhythm();
+    return [];
+  }
+
+  return {
+    addCandidate(peak, isPlausible) {
+      if (peak.timeMs > expiryTimeMs) resetRhythm();
+      const steps = isConfirmed
+        ? continueWalk(peak, isPlausible)
+        : startWalk(peak, isPlausible);
+      lastTwoPeaks = [...lastTwoPeaks.slice(-1), peak];
+      expiryTimeMs = peak.timeMs + MAX_STEP_INTERVAL_MS;
+      return steps;
+    },
+    resetRhythm,
   };
 }

@@ -1,38 +1,40 @@
-import { createExponentialAverage, createLowPassFilter } from "./filters";
+import {
+  createCascadedLowPassFilter,
+  createExponentialAverage,
+} from "./filters";
 import { BASE_SENSITIVITY, GRAVITY_G } from "./thresholds";
 
-const FIRST_CUTOFF_HZ = 2.2;
-const SECOND_CUTOFF_HZ = 2.5;
-const BASELINE_TIME_CONSTANT_MS = 1000;
-const FULL_GAIN = 12;
-const GAIN_DECREMENT = 2;
+const STEP_CUTOFF_HZ = 2.1;
+const BASELINE_TIME_CONSTANT_MS = 200;
+const FULL_GAIN = 14;
+const MIN_GAIN = 5;
 
+type SignalConditioner = (
+  magnitudeG: number,
+  stepSensitivity: number,
+) => number;
+
+/** Rises from MIN_GAIN at stepSensitivity 1 to FULL_GAIN at BASE_SENSITIVITY. */
 function getGain(stepSensitivity: number): number {
-  return (
-    FULL_GAIN - GAIN_DECREMENT * Math.max(0, BASE_SENSITIVITY - stepSensitivity)
-  );
+  const fraction = Math.min(1, (stepSensitivity - 1) / (BASE_SENSITIVITY - 1));
+  return MIN_GAIN + fraction * (FULL_GAIN - MIN_GAIN);
 }
 
-export function createSignalConditioner(
-  initialMagnitudeG: number,
-): (magnitudeG: number, stepSensitivity: number) => number {
-  const applyFirstLowPass = createLowPassFilter(
-    FIRST_CUTOFF_HZ,
-    initialMagnitudeG,
-  );
-  const applySecondLowPass = createLowPassFilter(
-    SECOND_CUTOFF_HZ,
-    initialMagnitudeG,
-  );
+/**
+ * Amplifies the step frequencies of the magnitude around GRAVITY_G. The
+ * low-pass removes the harmonics of a heel strike. Subtracting the baseline
+ * removes sensor bias and attenuates arm swing, which has half the step rate.
+ */
+export function createSignalConditioner(): SignalConditioner {
+  const applyLowPass = createCascadedLowPassFilter(STEP_CUTOFF_HZ, GRAVITY_G);
   const updateBaseline = createExponentialAverage(
     BASELINE_TIME_CONSTANT_MS,
     GRAVITY_G,
   );
+
   return (magnitudeG, stepSensitivity) => {
-    const smoothedG = applySecondLowPass(applyFirstLowPass(magnitudeG));
-    return (
-      GRAVITY_G +
-      getGain(stepSensitivity) * (smoothedG - updateBaseline(smoothedG))
-    );
+    const smoothedG = applyLowPass(magnitudeG);
+    const deviationG = smoothedG - updateBaseline(smoothedG);
+    return GRAVITY_G + getGain(stepSensitivity) * deviationG;
   };
 }

@@ -5,9 +5,10 @@ export const GRAVITY_G = 1;
 /** The sensitivity at which both thresholds have their base value. */
 export const BASE_SENSITIVITY = 5;
 
-export const MIN_STEP_INTERVAL_MS = 300;
-export const MIN_CADENCE_HZ = 0.3;
+const MIN_CADENCE_HZ = 0.3;
 export const MAX_CADENCE_HZ = 2;
+export const MIN_STEP_INTERVAL_MS = 300;
+export const MAX_STEP_INTERVAL_MS = 1000 / MIN_CADENCE_HZ;
 
 export const SHAKE_WINDOW_MS = 1000;
 export const MAX_PEAKS_PER_SHAKE_WINDOW = 6;

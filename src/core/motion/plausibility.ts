@@ -1,0 +1,35 @@
+import type { Cycle } from "./cycleMeter";
+
+const STANDARD_GRAVITY_CM_PER_S2 = 980.665;
+
+const MIN_CYCLE_MS = 360;
+const MAX_VERTICAL_TRAVEL_CM = 18;
+const MAX_SWAY_RMS_G = 0.3;
+const MAX_HORIZONTAL_TO_VERTICAL_RATIO = 2.5;
+const MAX_NOISE_TO_VERTICAL_RATIO = 2.5;
+
+/** Peak-to-peak displacement of a sine wave with the cycle's period and vertical RMS. */
+function getVerticalTravelCm({ durationMs, verticalRmsG }: Cycle): number {
+  const angularFrequency = (2 * Math.PI * 1000) / durationMs;
+  const peakToPeakG = 2 * Math.SQRT2 * verticalRmsG;
+  return (peakToPeakG * STANDARD_GRAVITY_CM_PER_S2) / angularFrequency ** 2;
+}
+
+/** Horizontal acceleration may exceed the vertical only by as much as a hand sways. */
+function getMaxHorizontalRmsG({ verticalRmsG }: Cycle): number {
+  const swayRmsG = Math.min(
+    MAX_SWAY_RMS_G,
+    MAX_HORIZONTAL_TO_VERTICAL_RATIO * verticalRmsG,
+  );
+  return Math.max(verticalRmsG, swayRmsG);
+}
+
+/** Whether a person who walks with the phone in hand can produce the cycle. */
+export function isPlausibleStep(cycle: Cycle): boolean {
+  return (
+    cycle.durationMs >= MIN_CYCLE_MS &&
+    getVerticalTravelCm(cycle) <= MAX_VERTICAL_TRAVEL_CM &&
+    cycle.horizontalRmsG <= getMaxHorizontalRmsG(cycle) &&
+    cycle.noiseRmsG <= MAX_NOISE_TO_VERTICAL_RATIO * cycle.verticalRmsG
+  );
+}
