@@ -16,7 +16,7 @@ const SHAKE = { cycleCount: 5, frequencyHz: 5, amplitudeG: 2.5 };
 // Outlasts the suspension of step counting that follows a shake.
 const SHAKE_TAIL_MS = 1200;
 
-const TILT_RADIANS = 0.6;
+const TILT_RADIANS = 0.25;
 const ROTATION_MS_PER_RADIAN = 500;
 const WOBBLE_MS_PER_RADIAN = 370;
 const WOBBLE_RADIANS = 0.3;

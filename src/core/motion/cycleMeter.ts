@@ -13,6 +13,7 @@ import {
 
 const AXIS_CUTOFF_HZ = 3;
 const MAX_CYCLE_MS = 1000;
+const MAX_SAMPLE_COUNT = MAX_CYCLE_MS / SAMPLE_INTERVAL_MS;
 
 /** The motion between two peaks. Vertical is the direction of its mean acceleration. */
 export interface Cycle {
@@ -70,7 +71,11 @@ export function createCycleMeter(firstSample: Vector): CycleMeter {
     firstSample,
   );
   const extractNoise = createSecondDifferenceFilter(getMagnitude(firstSample));
-  const samples: CycleSample[] = [];
+  // Assumes stillness before firstSample, so that an immediate step is not a short cycle.
+  const samples = Array<CycleSample>(MAX_SAMPLE_COUNT).fill({
+    acceleration: firstSample,
+    noiseG: 0,
+  });
 
   return {
     addSample(sample) {
@@ -78,7 +83,7 @@ export function createCycleMeter(firstSample: Vector): CycleMeter {
         acceleration: applyLowPass(sample),
         noiseG: extractNoise(getMagnitude(sample)),
       });
-      if (samples.length * SAMPLE_INTERVAL_MS > MAX_CYCLE_MS) samples.shift();
+      if (samples.length > MAX_SAMPLE_COUNT) samples.shift();
     },
     finishCycle: () => measureCycle(samples.splice(0)),
   };

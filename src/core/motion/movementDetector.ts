@@ -11,8 +11,10 @@ import { getDistance, getMagnitude, type Vector } from "./vector";
 const WINDOW_SAMPLE_COUNT = 12;
 const MOVEMENT_CUTOFF_HZ = 2;
 const FILTER_SETTLING_MS = 500;
-const MIN_CHANGE_G = 0.02;
-const NOISE_DECAY_PER_WINDOW = 0.5;
+const MIN_CHANGE_THRESHOLD_G = 0.015;
+// Keeps strong vibration from masking a walk.
+const MAX_CHANGE_THRESHOLD_G = 0.25;
+const NOISE_DECAY_PER_WINDOW = 0.65;
 const START_CHANGE_TO_NOISE_RATIO = 1.5;
 const STOP_CHANGE_TO_NOISE_RATIO = 0.3;
 
@@ -54,7 +56,11 @@ export function createMovementDetector(
     const ratio = isMoving
       ? STOP_CHANGE_TO_NOISE_RATIO
       : START_CHANGE_TO_NOISE_RATIO;
-    isMoving = current.changeG > Math.max(MIN_CHANGE_G, ratio * noiseEnvelopeG);
+    const thresholdG = Math.min(
+      MAX_CHANGE_THRESHOLD_G,
+      Math.max(MIN_CHANGE_THRESHOLD_G, ratio * noiseEnvelopeG),
+    );
+    isMoving = current.changeG > thresholdG;
     if (isMoving)
       listener.onMovement?.(WINDOW_SAMPLE_COUNT * SAMPLE_INTERVAL_MS);
   }

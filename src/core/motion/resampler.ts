@@ -12,8 +12,12 @@ interface Segment {
   nextTimeMs: number;
 }
 
-function isFiniteSample(sample: MotionSample): boolean {
-  return Number.isFinite(sample.t) && Number.isFinite(getMagnitude(sample));
+/** Rejects non-finite values and all-zero readings, which hold no measurement. */
+function isValidSample(sample: MotionSample): boolean {
+  const magnitudeG = getMagnitude(sample);
+  return (
+    Number.isFinite(sample.t) && Number.isFinite(magnitudeG) && magnitudeG > 0
+  );
 }
 
 function interpolateSample(
@@ -40,7 +44,7 @@ export function createResampler(
   let segment: Segment | null = null;
 
   return (sample) => {
-    if (!isFiniteSample(sample)) return;
+    if (!isValidSample(sample)) return;
     if (!segment || Math.abs(sample.t - segment.previous.t) > MAX_GAP_MS) {
       segment = {
         emitSample: startSegment(sample),

@@ -28,13 +28,6 @@ function isRegular(peaks: Peak[], { maxIntervalRatio }: Gait): boolean {
   );
 }
 
-function endsWithGait(peaks: Peak[], gait: Gait): boolean {
-  return (
-    peaks.length >= gait.stepCount &&
-    isRegular(peaks.slice(-gait.stepCount), gait)
-  );
-}
-
 /** Drops the leading peaks that do not belong to the walk, such as picking up the phone. */
 function trimIrregularStart(peaks: Peak[]): Peak[] {
   return isRegular(peaks, UNEVEN_GAIT)
@@ -57,22 +50,30 @@ function isWeakPeak(peak: Peak, previousPeaks: Peak[]): boolean {
  */
 export function createRhythmTracker(): RhythmTracker {
   let isConfirmed = false;
+  let plausibleCount = 0;
   let pendingPeaks: Peak[] = [];
   let lastTwoPeaks: Peak[] = [];
   let expiryTimeMs = -Infinity;
 
   function resetRhythm(): void {
     isConfirmed = false;
+    plausibleCount = 0;
     pendingPeaks = [];
   }
 
+  function matchesGait(gait: Gait): boolean {
+    return (
+      plausibleCount >= gait.stepCount &&
+      isRegular(pendingPeaks.slice(-gait.stepCount), gait)
+    );
+  }
+
   function startWalk(peak: Peak, isPlausible: boolean): Peak[] {
-    pendingPeaks = isPlausible
-      ? [...pendingPeaks, peak].slice(-UNEVEN_GAIT.stepCount)
-      : [];
-    isConfirmed =
-      endsWithGait(pendingPeaks, EVEN_GAIT) ||
-      endsWithGait(pendingPeaks, UNEVEN_GAIT);
+    // An implausible peak can be the first step: its cycle holds the motion before the walk.
+    if (isPlausible) plausibleCount += 1;
+    else resetRhythm();
+    pendingPeaks = [...pendingPeaks, peak].slice(-UNEVEN_GAIT.stepCount);
+    isConfirmed = matchesGait(EVEN_GAIT) || matchesGait(UNEVEN_GAIT);
     return isConfirmed ? trimIrregularStart(pendingPeaks.splice(0)) : [];
   }
 

@@ -1,0 +1,72 @@
+import { sampleWaveform } from "../../../dev/motion/waveforms";
+import {
+  createShakeDetector,
+  getEffectiveShakeThresholdG,
+} from "../../../src/core/motion/shakeDetector";
+import { getShakeThresholdG } from "../../../src/core/motion/thresholds";
+import { createWave } from "./helpers";
+
+function containsShake(magnitudesG: number[]) {
+  const detectShake = createShakeDetector();
+  return magnitudesG.some((magnitudeG, index) =>
+    detectShake(index * 20, magnitudeG, 2.5),
+  );
+}
+
+function createMagnitudes(frequencyHz: number, amplitudeG: number) {
+  return sampleWaveform(createWave(frequencyHz, amplitudeG)).map(({ z }) => z);
+}
+
+describe("createShakeDetector", () => {
+  it("detects two consecutive samples above thresholdG", () => {
+    expect(containsShake([1, 2.6, 2.6, 1])).toBe(true);
+  });
+
+  it("ignores a single sample above thresholdG", () => {
+    expect(containsShake([1, 4, 1, 1])).toBe(false);
+  });
+
+  it("detects 7 peaks a second", () => {
+    expect(containsShake(createMagnitudes(7, 0.6))).toBe(true);
+  });
+
+  it("ignores 6 peaks a second", () => {
+    expect(containsShake(createMagnitudes(6, 0.6))).toBe(false);
+  });
+
+  it("ignores fast peaks below 1.35 g", () => {
+    expect(containsShake(createMagnitudes(8, 0.33))).toBe(false);
+  });
+
+  it("ignores a fast ripple with less than 0.5 g of prominence", () => {
+    const ripple = createMagnitudes(8, 0.2).map((valueG) => valueG + 0.5);
+
+    expect(containsShake(ripple)).toBe(false);
+  });
+});
+
+describe("getEffectiveShakeThresholdG", () => {
+  it("returns the plain threshold when isWalking is false", () => {
+    expect(getEffectiveShakeThresholdG(10, false)).toBe(getShakeThresholdG(10));
+  });
+
+  it.each([1, 5])("ignores walking at shakeSensitivity %s", (sensitivity) => {
+    expect(getEffectiveShakeThresholdG(sensitivity, true)).toBe(
+      getShakeThresholdG(sensitivity),
+    );
+  });
+
+  it("returns 2.25 g during a walk at shakeSensitivity 10", () => {
+    expect(getEffectiveShakeThresholdG(10, true)).toBeCloseTo(2.25);
+  });
+
+  it("never rises with shakeSensitivity during a walk", () => {
+    const thresholdsG = Array.from({ length: 10 }, (_, index) =>
+      getEffectiveShakeThresholdG(index + 1, true),
+    );
+
+    expect(thresholdsG).toEqual(
+      [...thresholdsG].sort((first, second) => second - first),
+    );
+  });
+});
