@@ -65,19 +65,23 @@ export function createFakeScheduler(clock: Clock): FakeScheduler {
 
   function consumeTrigger(trigger: Trigger, time: ZonedTime): Ring[] {
     const ring = getDueRing(trigger, time);
+    const canRing =
+      ring !== null &&
+      time.nowMs - ring.startedAtMs < RING_TIMEOUT_MS &&
+      getNotificationStatus(scheduler.permissions) === "granted";
     if (trigger.kind !== "snooze") {
-      const lastOccurrenceKey =
-        ring?.occurrenceKey ?? trigger.lastOccurrenceKey;
+      const lastOccurrenceKey = canRing
+        ? ring.occurrenceKey
+        : trigger.lastOccurrenceKey;
       upsertTriggers([
         { ...trigger, dueAfterMs: time.nowMs, lastOccurrenceKey },
       ]);
     } else if (ring) {
       triggers.delete(trigger.id);
+    } else {
+      const atMs = Math.min(trigger.atMs, time.nowMs + trigger.durationMs);
+      upsertTriggers([{ ...trigger, atMs }]);
     }
-    const canRing =
-      ring &&
-      time.nowMs - ring.startedAtMs < RING_TIMEOUT_MS &&
-      getNotificationStatus(scheduler.permissions) === "granted";
     return canRing ? [{ ...ring, startedAtMs: time.nowMs }] : [];
   }
 

@@ -58,6 +58,7 @@ export const RingSessionSchema = v.pipe(
   }),
   v.transform((session) => ({
     ...session,
+    stepsCounted: Math.min(session.stepsCounted, session.targetSteps),
     occurrenceKey:
       session.occurrenceKey ??
       session.firedAt.slice(0, "YYYY-MM-DDTHH:mm".length),

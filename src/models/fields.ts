@@ -23,10 +23,6 @@ export function createIntegerSchema(
   );
 }
 
-const parseableDateCheck = v.check(
-  (value: string) => !Number.isNaN(Date.parse(value)),
-);
-
 export const IdSchema = v.pipe(v.string(), v.nonEmpty());
 
 export const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
@@ -35,15 +31,22 @@ export const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 export const TimestampSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
-  parseableDateCheck,
+  v.check((value) => !Number.isNaN(Date.parse(value))),
 );
+
+/** Date reads 30 February as 2 March, but the Android scheduler would reject every trigger with it. */
+function isCanonicalTimestamp(timestamp: string): boolean {
+  return new Date(timestamp).toJSON() === timestamp;
+}
 
 /** A local date, such as 2027-01-10. */
 export const LocalDateSchema = v.pipe(
   v.string(),
-  v.isoDate(),
-  parseableDateCheck,
+  v.check((value) => isCanonicalTimestamp(`${value}T00:00:00.000Z`)),
 );
 
 /** The local date and time of one occurrence, such as 2027-01-10T07:00. */
-export const OccurrenceKeySchema = v.pipe(v.string(), v.isoDateTime());
+export const OccurrenceKeySchema = v.pipe(
+  v.string(),
+  v.check((value) => isCanonicalTimestamp(`${value}:00.000Z`)),
+);

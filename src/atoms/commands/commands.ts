@@ -71,7 +71,7 @@ export function createCommands(services: Services, state: AtomStore): Commands {
     repository: createRepository(services.store, clock),
     openRingIds: new Set(),
     areTriggersStale: true,
-    hasUnreadableAlarms: true,
+    hasUnreadableRecords: true,
   };
   const enqueue = createSerialQueue();
   const synchronize = (): Promise<void> =>

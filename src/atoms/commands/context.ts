@@ -10,8 +10,8 @@ export interface CommandContext {
   openRingIds: Set<string>;
   /** True while the scheduler's triggers may differ from those of the current state. */
   areTriggersStale: boolean;
-  /** True if a ring with an unknown alarmId may belong to an alarm that could not be read. */
-  hasUnreadableAlarms: boolean;
+  /** True if a ring may belong to an alarm or session that could not be read. */
+  hasUnreadableRecords: boolean;
 }
 
 /** Runs an operation that must not stop its command. Logs a failure and returns whether it succeeded. */

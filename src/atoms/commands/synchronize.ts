@@ -1,11 +1,11 @@
 import { updateSchedules } from "../../core/scheduling/alarmChanges";
 import { getExpiryMs, getRingId, type Ring } from "../../core/scheduling/ring";
-import { mergeSessions, trimHistory } from "../../core/session/history";
+import { mergeSessions } from "../../core/session/history";
 import {
-  consumeRings,
-  handleOverdue,
+  collectOverdueRings,
   removeFutureMisses,
-} from "../../core/session/reconcile";
+} from "../../core/session/overdue";
+import { consumeRings } from "../../core/session/reconcile";
 import type { ZonedTime } from "../../core/time/localTime";
 import { getNotificationStatus } from "../../models/Permission";
 import { isRinging } from "../../models/RingSession";
@@ -61,20 +61,25 @@ export async function synchronizeState(context: CommandContext): Promise<void> {
 }
 
 function reconcileData(
-  context: CommandContext,
+  { services, hasUnreadableRecords }: CommandContext,
   previous: StoredData,
-  rings: Ring[],
+  deliveredRings: Ring[],
   time: ZonedTime,
 ): StoredData {
-  let data = removeFutureMisses(previous, time.nowMs);
-  data = consumeRings(data, rings, time.nowMs, context.hasUnreadableAlarms);
+  const applyRings = (data: StoredData, rings: Ring[]): StoredData =>
+    consumeRings(data, rings, time.nowMs, hasUnreadableRecords);
   try {
-    data = updateSchedules(handleOverdue(data, time), time);
+    const data = removeFutureMisses(previous, time);
+    const { alarms, rings } = collectOverdueRings(data, time);
+    return updateSchedules(
+      applyRings({ ...data, alarms }, [...rings, ...deliveredRings]),
+      time,
+    );
   } catch (error) {
     // An unknown timeZone throws. A delivered ring still needs its session, or it could not be stopped.
-    context.services.logError("handleOverdue", error);
+    services.logError("reconcileData", error);
+    return applyRings(previous, deliveredRings);
   }
-  return { ...data, sessions: trimHistory(data.sessions) };
 }
 
 /** Returns null after a read error. */
@@ -85,7 +90,9 @@ async function loadData(context: CommandContext): Promise<StoredData | null> {
   }
   try {
     const { data, damagedKeys } = await repository.load();
-    context.hasUnreadableAlarms = damagedKeys.includes("alarms");
+    context.hasUnreadableRecords = damagedKeys.some(
+      (key) => key !== "settings",
+    );
     state.set(hasRecoveryNoticeAtom, damagedKeys.length > 0);
     return {
       ...data,

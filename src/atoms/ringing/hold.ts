@@ -1,5 +1,6 @@
 import { millisecondsToSeconds } from "date-fns/millisecondsToSeconds";
 
+import { HOLD_DURATION_MS } from "../../core/session/reducer";
 import type { Runtime } from "../runtime";
 import {
   holdSecondsAtom,
@@ -7,7 +8,7 @@ import {
   isHoldFallbackAtom,
 } from "./ringingAtoms";
 
-export const HOLD_DURATION_SEC = 60;
+export const HOLD_DURATION_SEC = millisecondsToSeconds(HOLD_DURATION_MS);
 
 /** While the button is held, an interaction is recorded at this interval. */
 const INTERACTION_INTERVAL_SEC = 5;

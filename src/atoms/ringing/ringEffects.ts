@@ -7,7 +7,7 @@ import { getRingVolume } from "../../core/session/volume";
 import type { RingSession } from "../../models/RingSession";
 import { getTone } from "../../models/Tone";
 import type { Runtime } from "../runtime";
-import { primarySessionAtom } from "../sessionAtoms";
+import { primarySessionAtom, ringingSessionsAtom } from "../sessionAtoms";
 import { updateHold } from "./hold";
 import {
   holdSecondsAtom,
@@ -47,7 +47,10 @@ export function startRingEffects(
           monitor.isWalking(),
         ),
       );
-      player.setVibrating(session.vibrate && !monitor.isMoving());
+      player.setVibrating(
+        state.get(ringingSessionsAtom).some(({ vibrate }) => vibrate) &&
+          !monitor.isMoving(),
+      );
       state.set(walkStatusAtom, monitor.getStatus());
       updateHold(runtime);
     }

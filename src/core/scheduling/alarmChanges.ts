@@ -52,7 +52,7 @@ export function applyEnabled(
     ...alarm,
     enabled,
     skippedDate: null,
-    onceDate: getOnceDate(alarm, time),
+    onceDate: enabled ? getOnceDate(alarm, time) : null,
   };
 }
 
@@ -101,15 +101,22 @@ export function applyScheduling(
     : { ...updated, scheduledIds };
 }
 
-/** Disables each one-time alarm that is over and applies the permission status. Call it after handleOverdue. */
+/** Disables each one-time alarm that is over and applies the permission status. Call it after consumeRings. */
 export function updateSchedules(data: StoredData, time: ZonedTime): StoredData {
   const activeAlarmIds = new Set(
     data.sessions.filter(isActive).map(({ alarmId }) => alarmId),
   );
   const isGranted = data.settings.notificationStatus === "granted";
 
+  const hasFiredSinceSave = ({ id, updatedAt }: Alarm): boolean =>
+    data.sessions.some(
+      ({ alarmId, firedAt }) =>
+        alarmId === id && Date.parse(firedAt) > Date.parse(updatedAt),
+    );
+
   function updateOneTimeAlarm(alarm: Alarm): Alarm {
-    if (alarm.onceDate === null) {
+    // onceDate is optional in a stored record.
+    if (alarm.onceDate === null && !hasFiredSinceSave(alarm)) {
       return { ...alarm, onceDate: getOnceDate(alarm, time) };
     }
     const isOver =

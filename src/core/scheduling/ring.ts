@@ -37,6 +37,11 @@ export function getRingId(ring: Omit<Ring, "startedAtMs">): string {
   return `${getOccurrenceId(ring)}#${ring.snoozesUsed}`;
 }
 
+/** An undelivered ring starts now. One that is RING_TIMEOUT_MS late keeps dueMs, so it has expired. */
+export function getOverdueStartMs(dueMs: number, nowMs: number): number {
+  return nowMs - dueMs < RING_TIMEOUT_MS ? nowMs : dueMs;
+}
+
 export function getExpiryMs(session: RingSession): number {
   return Date.parse(session.lastInteractionAt) + RING_TIMEOUT_MS;
 }

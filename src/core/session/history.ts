@@ -1,4 +1,5 @@
 import { isActive, type RingSession } from "../../models/RingSession";
+import { getOccurrenceId } from "../scheduling/ring";
 
 const MAX_SESSION_COUNT = 30;
 
@@ -15,20 +16,31 @@ export function trimHistory(sessions: RingSession[]): RingSession[] {
 
 /**
  * Adds the sessions that rang, with default values, while storage was unreadable.
- * A stored session for the same occurrence keeps its own values, unless the user
- * has walked that ring off in the meantime.
+ * A stored session for the same occurrence keeps its own values, and is dismissed
+ * if the user has completed that ring in the meantime.
  */
 export function mergeSessions(
   stored: RingSession[],
   unsaved: RingSession[],
 ): RingSession[] {
   return unsaved.reduce((sessions, session) => {
-    const match = sessions.find(({ id }) => id === session.id);
-    const isNewer =
-      !match || (isActive(match) && session.state === "dismissed");
-    return isNewer
-      ? [...sessions.filter((other) => other !== match), session]
-      : sessions;
+    const match = sessions.find(
+      (other) => getOccurrenceId(other) === getOccurrenceId(session),
+    );
+    if (!match) {
+      return [...sessions, session];
+    }
+    if (!isActive(match) || session.state !== "dismissed") {
+      return sessions;
+    }
+    const dismissed: RingSession = {
+      ...match,
+      state: "dismissed",
+      stepsCounted: Math.min(session.stepsCounted, match.targetSteps),
+      nextRingAt: null,
+      endedAt: session.endedAt,
+    };
+    return sessions.map((other) => (other === match ? dismissed : other));
   }, stored);
 }
 

@@ -1,13 +1,20 @@
 import type { AlarmDraft } from "../../models/Alarm";
 import type { RingSession } from "../../models/RingSession";
 import type { Settings } from "../../models/Settings";
-import { getExpiryMs, getOccurrenceId, type Ring } from "../scheduling/ring";
+import {
+  getExpiryMs,
+  getOccurrenceId,
+  getOverdueStartMs,
+  type Ring,
+} from "../scheduling/ring";
 import { toTimestamp } from "../time/localTime";
 import {
   getRemainingSnoozeCount,
   getSnoozeDurationMs,
   getSnoozeEndMs,
 } from "./snooze";
+
+export const HOLD_DURATION_MS = 60_000;
 
 export type SessionEvent =
   | "step"
@@ -95,7 +102,10 @@ function reduceRinging(
     case "holdProgress":
       return interacted;
     case "holdComplete":
-      return dismissed;
+      // A ring that started during the hold needs a hold of its own.
+      return nowMs - Date.parse(session.ringStartedAt) >= HOLD_DURATION_MS
+        ? dismissed
+        : interacted;
     case "snooze":
       if (getRemainingSnoozeCount([session]) === 0) {
         return session;
@@ -138,9 +148,20 @@ function reduceSnoozed(
       lastInteractionAt: now,
     };
   }
-  const latestEndMs = nowMs + getSnoozeDurationMs(session);
-  if (event === "clockTick" && getSnoozeEndMs(session) > latestEndMs) {
-    return { ...session, nextRingAt: toTimestamp(latestEndMs) };
+  if (event !== "clockTick") {
+    return session;
   }
-  return session;
+  const endMs = getSnoozeEndMs(session);
+  if (endMs <= nowMs) {
+    const resumed = reduceSnoozed(
+      session,
+      "resume",
+      getOverdueStartMs(endMs, nowMs),
+    );
+    return reduceRinging(resumed, "clockTick", nowMs);
+  }
+  const latestEndMs = nowMs + getSnoozeDurationMs(session);
+  return endMs > latestEndMs
+    ? { ...session, nextRingAt: toTimestamp(latestEndMs) }
+    : session;
 }

@@ -74,3 +74,8 @@ export function toLocalDate(localMs: number): string {
 export function toOccurrenceKey(localMs: number): string {
   return toTimestamp(localMs).slice(0, "YYYY-MM-DDTHH:mm".length);
 }
+
+/** Returns the localMs of the key. */
+export function parseOccurrenceKey(occurrenceKey: string): number {
+  return Date.parse(`${occurrenceKey}:00Z`);
+}

@@ -1,0 +1,89 @@
+import type { Alarm } from "../../models/Alarm";
+import type { StoredData } from "../../models/StoredData";
+import { mapChanged } from "../mapChanged";
+import { getOverdueStartMs } from "../scheduling/ring";
+import { createFirstRing } from "../scheduling/triggerRings";
+import {
+  parseOccurrenceKey,
+  toInstantMs,
+  toTimestamp,
+  type ZonedTime,
+} from "../time/localTime";
+import {
+  getDueOccurrence,
+  isOneTime,
+  type Occurrence,
+} from "../time/occurrence";
+import type { DueRing } from "./reconcile";
+
+/** Includes an occurrence that has rung, because it supersedes the earlier ones. */
+function getLatestOccurrence(alarm: Alarm, time: ZonedTime): Occurrence | null {
+  if (!alarm.enabled || alarm.dueAfter === null) {
+    return null;
+  }
+  // A one-time alarm was ahead when it was scheduled, even if a zone change has moved it before dueAfter.
+  const dueAfterMs = isOneTime(alarm) ? -Infinity : Date.parse(alarm.dueAfter);
+  return getDueOccurrence(
+    { ...alarm, lastOccurrenceKey: null },
+    dueAfterMs,
+    time,
+  );
+}
+
+/** Returns a ring for each alarm that is due by the clock, and the alarms with dueAfter advanced. */
+export function collectOverdueRings(
+  data: StoredData,
+  time: ZonedTime,
+): { alarms: Alarm[]; rings: DueRing[] } {
+  const isGranted = data.settings.notificationStatus === "granted";
+  const rings: DueRing[] = [];
+  const alarms = mapChanged(data.alarms, (alarm) => {
+    const occurrence = isGranted && getLatestOccurrence(alarm, time);
+    if (!occurrence) {
+      return alarm;
+    }
+    if (occurrence.key !== alarm.lastOccurrenceKey) {
+      const startedAtMs = getOverdueStartMs(occurrence.atMs, time.nowMs);
+      rings.push({
+        ...createFirstRing(alarm.id, occurrence),
+        startedAtMs,
+        isTooLate: startedAtMs < time.nowMs,
+      });
+    }
+    const dueAfter = toTimestamp(occurrence.atMs);
+    return dueAfter === alarm.dueAfter ? alarm : { ...alarm, dueAfter };
+  });
+  return { alarms, rings };
+}
+
+/**
+ * A clock or zone that is wrongly ahead logs occurrences as missed without ringing.
+ * Once such an occurrence is ahead again, its miss is withdrawn, and a one-time
+ * alarm that the miss disabled is enabled again.
+ */
+export function removeFutureMisses(
+  data: StoredData,
+  { nowMs, timeZone }: ZonedTime,
+): StoredData {
+  const misses = data.sessions.filter(
+    ({ hasRung, occurrenceKey }) =>
+      !hasRung &&
+      toInstantMs(parseOccurrenceKey(occurrenceKey), timeZone) > nowMs,
+  );
+  if (misses.length === 0) {
+    return data;
+  }
+  const wasDisabledByMiss = ({ id, onceDate }: Alarm): boolean =>
+    onceDate !== null &&
+    misses.some(
+      ({ alarmId, occurrenceKey }) =>
+        alarmId === id && occurrenceKey.startsWith(onceDate),
+    );
+  return {
+    ...data,
+    sessions: data.sessions.filter((session) => !misses.includes(session)),
+    alarms: mapChanged(data.alarms, (alarm) =>
+      wasDisabledByMiss(alarm) ? { ...alarm, enabled: true } : alarm,
+    ),
+  };
+}
