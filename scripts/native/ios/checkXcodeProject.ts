@@ -19,12 +19,25 @@ const WEAK_FRAMEWORKS = [
   "AppIntents.framework",
 ];
 
+// The podspec of react-native-sound omits it, and Objective-C++ imports are not linked automatically.
+const AUDIO_FRAMEWORK = "AVFoundation.framework";
+
 function getFilePaths(buildFiles: PBXBuildFile[]): string[] {
   return buildFiles.flatMap(({ props: { fileRef } }) =>
     PBXFileReference.is(fileRef)
       ? path.relative(".", fileRef.getRealPath())
       : [],
   );
+}
+
+function findMissingNames(
+  buildFiles: PBXBuildFile[],
+  expectedNames: string[],
+): string[] {
+  const names = getFilePaths(buildFiles).map((filePath) =>
+    path.basename(filePath),
+  );
+  return expectedNames.filter((name) => !names.includes(name));
 }
 
 function checkBuildPhase(
@@ -50,13 +63,10 @@ export function checkXcodeProject(): string[] {
   if (!target) {
     return [`${PROJECT_PATH}: the app target is missing`];
   }
-  const weakFrameworkNames = getFilePaths(
-    target
-      .getFrameworksBuildPhase()
-      .props.files.filter(({ props }) =>
-        props.settings?.ATTRIBUTES?.includes("Weak"),
-      ),
-  ).map((filePath) => path.basename(filePath));
+  const frameworks = target.getFrameworksBuildPhase().props.files;
+  const weakFrameworks = frameworks.filter(({ props }) =>
+    props.settings?.ATTRIBUTES?.includes("Weak"),
+  );
 
   return [
     ...checkBuildPhase(
@@ -73,7 +83,10 @@ export function checkXcodeProject(): string[] {
         ...TONES.map(({ file }) => path.join("assets/tones", file)),
       ],
     ),
-    ...WEAK_FRAMEWORKS.filter((name) => !weakFrameworkNames.includes(name)).map(
+    ...findMissingNames(frameworks, [AUDIO_FRAMEWORK]).map(
+      (name) => `${name} is not linked`,
+    ),
+    ...findMissingNames(weakFrameworks, WEAK_FRAMEWORKS).map(
       (name) => `${name} is not weakly linked`,
     ),
     ...target.props.buildConfigurationList.props.buildConfigurations
