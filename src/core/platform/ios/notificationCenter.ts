@@ -1,13 +1,16 @@
+import { millisecondsInDay } from "date-fns/constants";
 import type * as NotifyKit from "react-native-notify-kit";
 
 import type { Permissions } from "../../../models/Permission";
 import type { Trigger } from "../../scheduling/triggers";
+import type { Spec } from "../native/NativeAlarmKitIOS";
 import type { Clock } from "../services";
 import {
   type AlertText,
   createRequestId,
   getAlertContent,
 } from "./alertContent";
+import { isNearOffsetChange } from "./offsetChange";
 import {
   MAX_NOTIFICATION_COUNT,
   type PlannedNotification,
@@ -34,11 +37,14 @@ interface NotificationCenter {
 interface NotificationRequest {
   id: string;
   atMs: number;
+  /** True if a zone change must not move it. */
+  isInstant: boolean;
   content: NotifyKit.Notification;
 }
 
 export function createNotificationCenter(
   library: NotificationLibrary,
+  nativeModule: Spec,
   text: AlertText,
   clock: Clock,
 ): NotificationCenter {
@@ -73,19 +79,31 @@ export function createNotificationCenter(
     };
     // The id sorts by time. It includes timeZone because iOS stores atMs as local date components.
     const id = `${atMs}/${createRequestId({ content, timeZone })}`;
-    return { id, atMs, content };
+    return { id, atMs, isInstant: trigger.kind === "snooze", content };
   }
 
+  /**
+   * notify-kit stores a timestamp as a local time, and its interval triggers
+   * always repeat, so the app's own module sets an instant afterwards.
+   */
   async function addRequest({
     id,
     atMs,
+    isInstant,
     content,
   }: NotificationRequest): Promise<void> {
-    if (atMs - clock.getNowMs() >= MIN_LEAD_TIME_MS) {
-      await notifee.createTriggerNotification(
-        { id, ...content },
-        { type: TriggerType.TIMESTAMP, timestamp: atMs },
-      );
+    if (atMs - clock.getNowMs() < MIN_LEAD_TIME_MS) {
+      return;
+    }
+    const isAmbiguous = isNearOffsetChange(atMs, clock.getTimeZone());
+    // An ambiguous local time can resolve to the past, where the request would not stay pending.
+    const timestamp = isAmbiguous ? atMs + millisecondsInDay : atMs;
+    await notifee.createTriggerNotification(
+      { id, ...content },
+      { type: TriggerType.TIMESTAMP, timestamp },
+    );
+    if (isInstant || isAmbiguous) {
+      await nativeModule.setNotificationInstant(id, atMs);
     }
   }
 

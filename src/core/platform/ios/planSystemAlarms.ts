@@ -3,10 +3,11 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { WEEKDAYS } from "../../../models/Alarm";
 import { type ActiveRing, RING_TIMEOUT_MS } from "../../scheduling/ring";
 import { getNextRing } from "../../scheduling/triggerRings";
-import type { AlarmTrigger } from "../../scheduling/triggers";
-import { floorTo, type ZonedTime } from "../../time/localTime";
+import type { Trigger } from "../../scheduling/triggers";
+import { floorTo, toLocalMs, type ZonedTime } from "../../time/localTime";
 import { getNextOccurrence, type TimeOfDay } from "../../time/occurrence";
 import { getFallbackTimesMs, getLatestExpiryMs } from "./fallbackTimes";
+import { isNearOffsetChange } from "./offsetChange";
 import type { UpcomingRing } from "./upcomingRings";
 
 const FOLLOW_UP_DELAYS_MINUTES = [2, 5, 10];
@@ -18,11 +19,18 @@ interface AlarmContent {
   toneId: string;
 }
 
+/** A local time, which follows the phone's time zone. Without weekdays it alerts once. */
+interface RelativeSchedule extends TimeOfDay {
+  weekdays: number[];
+  /** The time from the alert to the expiry of its ring. */
+  timeoutMs: number;
+}
+
 export interface PlannedSystemAlarm extends AlarmContent {
-  /** Decoded as AlarmRequest.Schedule in Swift. A relative schedule without weekdays alerts once. */
+  /** Decoded as AlarmRequest.Schedule in Swift. */
   schedule:
     | { fixed: { atMs: number; expiresAtMs: number } }
-    | { relative: TimeOfDay & { weekdays: number[]; timeoutMs: number } };
+    | { relative: RelativeSchedule };
 }
 
 /** One instant at which the system must alert. */
@@ -30,45 +38,70 @@ interface Alert {
   atMs: number;
   expiresAtMs: number;
   content: AlarmContent;
-  /** Set if a relative schedule, which follows the phone's time zone, can produce the alert. */
-  relativeTrigger?: AlarmTrigger;
+  /** Null if only a fixed date can produce the alert. */
+  relative: RelativeSchedule | null;
 }
 
-/** A relative schedule cannot exclude a date, so its first match must be the trigger's next ring. */
-function canBeRelative(trigger: AlarmTrigger, time: ZonedTime): boolean {
+const isWeekly = ({ relative }: Alert): boolean =>
+  relative !== null && relative.weekdays.length > 0;
+
+/** Returns the schedule that alerts delayMs after each ring of the trigger, or null if there is none. */
+function findRelativeSchedule(
+  trigger: Trigger,
+  delayMs: number,
+  time: ZonedTime,
+): RelativeSchedule | null {
+  const { nowMs, timeZone } = time;
+  const nextRing = getNextRing(trigger, time);
+  if (trigger.kind === "snooze" || !nextRing) {
+    return null;
+  }
+  const atMs = nextRing.startedAtMs + delayMs;
+  // nowMs counts too: in a repeated hour, a time that has just rung could match again.
+  if (
+    isNearOffsetChange(atMs, timeZone) ||
+    isNearOffsetChange(nowMs, timeZone)
+  ) {
+    return null;
+  }
+  const localDate = new Date(toLocalMs(atMs, timeZone));
+  const hour = localDate.getUTCHours();
+  const minute = localDate.getUTCMinutes();
+  const weekdays = trigger.kind === "weekly" ? [localDate.getUTCDay()] : [];
   const firstMatch = getNextOccurrence(
     {
-      hour: trigger.hour,
-      minute: trigger.minute,
-      repeatDays: trigger.kind === "weekly" ? [trigger.weekday] : [...WEEKDAYS],
+      hour,
+      minute,
+      repeatDays: trigger.kind === "weekly" ? weekdays : [...WEEKDAYS],
       onceDate: null,
       skippedDate: null,
       lastOccurrenceKey: null,
     },
     time,
   );
-  return firstMatch?.key === getNextRing(trigger, time)?.occurrenceKey;
+  // A relative schedule cannot exclude a date, so it must not match before atMs.
+  return firstMatch?.atMs === atMs
+    ? { hour, minute, weekdays, timeoutMs: RING_TIMEOUT_MS - delayMs }
+    : null;
 }
 
-function createAlert(ring: UpcomingRing, delayMinutes: number): Alert {
+function createAlert(
+  { trigger, startedAtMs }: UpcomingRing,
+  delayMinutes: number,
+  time: ZonedTime,
+): Alert {
+  const delayMs = delayMinutes * millisecondsInMinute;
   return {
-    atMs: ring.startedAtMs + delayMinutes * millisecondsInMinute,
-    expiresAtMs: ring.startedAtMs + RING_TIMEOUT_MS,
-    content: ring.trigger,
+    atMs: startedAtMs + delayMs,
+    expiresAtMs: startedAtMs + RING_TIMEOUT_MS,
+    content: trigger,
+    relative: findRelativeSchedule(trigger, delayMs, time),
   };
 }
 
-function createFirstAlert(ring: UpcomingRing, time: ZonedTime): Alert {
-  const { trigger } = ring;
-  const alert = createAlert(ring, 0);
-  return trigger.kind !== "snooze" && canBeRelative(trigger, time)
-    ? { ...alert, relativeTrigger: trigger }
-    : alert;
-}
-
-function createFollowUps(ring: UpcomingRing): Alert[] {
+function createFollowUps(ring: UpcomingRing, time: ZonedTime): Alert[] {
   return FOLLOW_UP_DELAYS_MINUTES.map((delayMinutes) =>
-    createAlert(ring, delayMinutes),
+    createAlert(ring, delayMinutes, time),
   );
 }
 
@@ -82,6 +115,7 @@ function createFallbackAlerts(rings: ActiveRing[], nowMs: number): Alert[] {
     atMs,
     expiresAtMs: getLatestExpiryMs(rings),
     content: rings[0],
+    relative: null,
   }));
 }
 
@@ -95,35 +129,31 @@ function keepFirstPerMinute(alerts: Alert[]): Alert[] {
   );
 }
 
-/** Weekly alerts with the same time of day, tone and label form one group; any other alert forms its own. */
+/** Weekly alerts that differ only in their weekday form one group; any other alert forms its own. */
 function groupAlerts(alerts: Alert[]): Alert[][] {
   const groups = new Map<string, Alert[]>();
   for (const alert of alerts) {
-    const trigger = alert.relativeTrigger;
-    const key =
-      trigger?.kind === "weekly"
-        ? `${trigger.hour}:${trigger.minute}/${trigger.toneId}/${trigger.label}`
-        : `${alert.atMs}`;
+    const { atMs, content, relative } = alert;
+    const key = JSON.stringify(
+      isWeekly(alert)
+        ? [{ ...relative, weekdays: [] }, content.toneId, content.label]
+        : atMs,
+    );
     groups.set(key, [...(groups.get(key) ?? []), alert]);
   }
   return [...groups.values()];
 }
 
 function createSystemAlarm(group: Alert[]): PlannedSystemAlarm {
-  const { atMs, expiresAtMs, content, relativeTrigger } = group[0];
+  const { atMs, expiresAtMs, content, relative } = group[0];
   const { label, toneId } = content;
-  if (!relativeTrigger) {
+  if (!relative) {
     return { label, toneId, schedule: { fixed: { atMs, expiresAtMs } } };
   }
-  const { hour, minute } = relativeTrigger;
   const weekdays = WEEKDAYS.filter((weekday) =>
-    group.some(
-      ({ relativeTrigger: trigger }) =>
-        trigger?.kind === "weekly" && trigger.weekday === weekday,
-    ),
+    group.some((alert) => alert.relative?.weekdays.includes(weekday)),
   );
-  const relative = { hour, minute, weekdays, timeoutMs: RING_TIMEOUT_MS };
-  return { label, toneId, schedule: { relative } };
+  return { label, toneId, schedule: { relative: { ...relative, weekdays } } };
 }
 
 /** Returns the AlarmKit alarms, ordered by their first alert. */
@@ -132,13 +162,13 @@ export function planSystemAlarms(
   activeRings: ActiveRing[],
   time: ZonedTime,
 ): PlannedSystemAlarm[] {
-  const firstAlerts = upcomingRings.map((ring) => createFirstAlert(ring, time));
+  const firstAlerts = upcomingRings.map((ring) => createAlert(ring, 0, time));
   const alerts = keepFirstPerMinute([
     // A weekly alert has priority, because its alarm cannot omit one week.
-    ...firstAlerts.filter((alert) => alert.relativeTrigger?.kind === "weekly"),
+    ...firstAlerts.filter(isWeekly),
     ...firstAlerts,
     ...createFallbackAlerts(activeRings, time.nowMs),
-    ...upcomingRings.slice(0, 1).flatMap(createFollowUps),
+    ...upcomingRings.slice(0, 1).flatMap((ring) => createFollowUps(ring, time)),
   ]);
   alerts.sort((a, b) => a.atMs - b.atMs);
   return groupAlerts(alerts).map(createSystemAlarm);

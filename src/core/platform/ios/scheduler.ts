@@ -41,6 +41,7 @@ export function createIosScheduler({
 }: Dependencies): AlarmScheduler {
   const notificationCenter = createNotificationCenter(
     notificationLibrary,
+    alarmKit,
     text,
     clock,
   );

@@ -70,7 +70,10 @@ export function createFakeIphone(
       const scheduler = createIosScheduler({
         ...services,
         notificationLibrary: library,
-        alarmKit,
+        alarmKit: {
+          ...alarmKit,
+          setNotificationInstant: center.setNotificationInstant,
+        },
         openSettings: phone.openSettings,
         text: TEXT,
       });

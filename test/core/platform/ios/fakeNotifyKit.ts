@@ -1,3 +1,5 @@
+import { toInstantMs, toLocalMs } from "../../../../src/core/time/localTime";
+
 const AUTHORIZATION_CODES = { undetermined: -1, denied: 0, granted: 1 };
 
 /** The part of react-native-notify-kit that the app uses, over a model of iOS's notification center. */
@@ -8,6 +10,14 @@ export function createFakeNotifyKit(clock) {
     pending: new Map(),
     delivered: new Map(),
     maxPendingCount: 0,
+
+    /** The method of the app's native module. */
+    async setNotificationInstant(id, atMs) {
+      const request = center.pending.get(id);
+      if (request) {
+        request.trigger = { timestamp: atMs };
+      }
+    },
 
     /** Delivers each due notification and returns them. */
     deliverDue() {
@@ -22,6 +32,16 @@ export function createFakeNotifyKit(clock) {
     },
   };
 
+  /** notify-kit gives iOS the local date and time of the timestamp, without a zone. */
+  function createCalendarTrigger(timestamp) {
+    const localMs = toLocalMs(timestamp, clock.getTimeZone());
+    return {
+      get timestamp() {
+        return toInstantMs(localMs, clock.getTimeZone());
+      },
+    };
+  }
+
   const notifee = {
     getNotificationSettings: jest.fn(async () => ({
       authorizationStatus: AUTHORIZATION_CODES[center.status],
@@ -30,11 +50,14 @@ export function createFakeNotifyKit(clock) {
     async requestPermission() {
       center.status = center.status === "denied" ? "denied" : "granted";
     },
-    createTriggerNotification: jest.fn(async (notification, trigger) => {
-      if (trigger.timestamp <= clock.getNowMs()) {
+    createTriggerNotification: jest.fn(async (notification, { timestamp }) => {
+      if (timestamp <= clock.getNowMs()) {
         throw new Error("'trigger.timestamp' date must be in the future.");
       }
-      center.pending.set(notification.id, { notification, trigger });
+      const trigger = createCalendarTrigger(timestamp);
+      if (trigger.timestamp > clock.getNowMs()) {
+        center.pending.set(notification.id, { notification, trigger });
+      }
       center.maxPendingCount = Math.max(
         center.maxPendingCount,
         center.pending.size,

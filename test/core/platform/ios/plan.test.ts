@@ -35,6 +35,10 @@ const getFixedSeconds = (plan) =>
   );
 const getRelativeSchedules = (plan) =>
   plan.systemAlarms.flatMap(({ schedule }) => schedule.relative ?? []);
+const getSchedulesAtMinuteZero = (plan) =>
+  getRelativeSchedules(plan).filter(({ minute }) => minute === 0);
+const getRelativeMinutes = (plan) =>
+  getRelativeSchedules(plan).map(({ minute }) => minute);
 const createChain = (startSeconds, length) =>
   Array.from({ length }, (_, index) => startSeconds + index * 30);
 
@@ -83,7 +87,7 @@ describe("system alarms", () => {
   test("merge the weekdays of alarms with the same time, tone and label", () => {
     const plan = planAlarms({ repeatDays: [1, 3] }, { repeatDays: [2] });
 
-    expect(getRelativeSchedules(plan)).toMatchObject([
+    expect(getSchedulesAtMinuteZero(plan)).toMatchObject([
       { hour: 7, minute: 0, weekdays: [1, 2, 3] },
     ]);
   });
@@ -94,22 +98,40 @@ describe("system alarms", () => {
       { repeatDays: [2, 3], toneId: "arcade" },
     );
 
-    expect(getRelativeSchedules(plan)).toMatchObject([
+    expect(getSchedulesAtMinuteZero(plan)).toMatchObject([
       { weekdays: [1, 2] },
       { weekdays: [3] },
     ]);
   });
 
   test("follow the next ring after 2, 5 and 10 minutes", () => {
-    expect(getFixedSeconds(planAlarms({}))).toEqual([120, 300, 600]);
+    expect(getRelativeMinutes(planAlarms({}))).toEqual([0, 2, 5, 10]);
+  });
+
+  test("move a follow-up after midnight to the next weekday", () => {
+    const plan = planAlarms({ hour: 23, minute: 59, repeatDays: [1] });
+
+    expect(getRelativeSchedules(plan)[1]).toMatchObject({
+      hour: 0,
+      minute: 1,
+      weekdays: [2],
+    });
+  });
+
+  test("shorten timeoutMs of a follow-up by its delay", () => {
+    expect(getRelativeSchedules(planAlarms({})).at(-1).timeoutMs).toBe(
+      50 * 60_000,
+    );
   });
 
   test("omit a follow-up in the minute of another alarm", () => {
-    expect(getFixedSeconds(planAlarms({}, { minute: 5 }))).toEqual([120, 600]);
+    expect(getRelativeMinutes(planAlarms({}, { minute: 5 }))).toEqual([
+      0, 2, 5, 10,
+    ]);
   });
 
   test("use a relative schedule without weekdays for a one-time alarm", () => {
-    expect(getRelativeSchedules(planAlarms(ONE_TIME))).toMatchObject([
+    expect(getSchedulesAtMinuteZero(planAlarms(ONE_TIME))).toMatchObject([
       { hour: 7, weekdays: [] },
     ]);
   });
@@ -123,7 +145,7 @@ describe("system alarms", () => {
   test("omit a skipped weekday from the relative schedule", () => {
     const plan = planAlarms({ repeatDays: [1, 2], skippedDate: "2027-01-11" });
 
-    expect(getRelativeSchedules(plan)).toMatchObject([{ weekdays: [2] }]);
+    expect(getSchedulesAtMinuteZero(plan)).toMatchObject([{ weekdays: [2] }]);
   });
 
   test("use fixed dates for the weeks after a skipped date", () => {
