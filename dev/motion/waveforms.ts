@@ -4,7 +4,7 @@ import {
 } from "../../src/core/motion/thresholds";
 import type { MotionSample } from "../../src/core/motion/types";
 
-export const PULSE_DURATION_MS = 200;
+const PULSE_DURATION_MS = 200;
 
 /** Vertical acceleration, without gravity, for timeMs from 0 up to durationMs. */
 export interface Waveform {

@@ -18,6 +18,8 @@ const MAX_SAMPLE_COUNT = MAX_CYCLE_MS / SAMPLE_INTERVAL_MS;
 /** The motion between two peaks. Vertical is the direction of its mean acceleration. */
 export interface Cycle {
   durationMs: number;
+  /** Above 1 when the cycle spans peaks that stayed below the step threshold. */
+  oscillationCount: number;
   verticalRmsG: number;
   horizontalRmsG: number;
   /** RMS of the second difference of the unfiltered magnitude. */
@@ -45,23 +47,37 @@ function getMeanAcceleration(samples: CycleSample[]): Vector {
   return mean;
 }
 
+function getRms(values: number[]): number {
+  return Math.hypot(...values) / Math.sqrt(values.length);
+}
+
+/** An oscillation crosses between -RMS and RMS twice. Returns at least 1. */
+function countOscillations(values: number[]): number {
+  const rms = getRms(values);
+  const extremes = values.filter((value) => Math.abs(value) > rms);
+  const crossings = extremes
+    .slice(1)
+    .filter((value, index) => Math.sign(value) !== Math.sign(extremes[index]));
+  return Math.max(1, Math.ceil(crossings.length / 2));
+}
+
 function measureCycle(samples: CycleSample[]): Cycle {
   const gravity = getMeanAcceleration(samples);
   const gravityG = getMagnitude(gravity);
-  const squareSums = { vertical: 0, horizontal: 0, noise: 0 };
-  for (const { acceleration, noiseG } of samples) {
-    const totalG = getDistance(acceleration, gravity);
-    const verticalG =
-      getDotProduct(acceleration, gravity) / gravityG - gravityG;
-    squareSums.vertical += verticalG ** 2;
-    squareSums.horizontal += Math.max(0, totalG ** 2 - verticalG ** 2);
-    squareSums.noise += noiseG ** 2;
-  }
+  const verticalG = samples.map(
+    ({ acceleration }) =>
+      getDotProduct(acceleration, gravity) / gravityG - gravityG,
+  );
+  const verticalRmsG = getRms(verticalG);
+  const totalRmsG = getRms(
+    samples.map(({ acceleration }) => getDistance(acceleration, gravity)),
+  );
   return {
     durationMs: samples.length * SAMPLE_INTERVAL_MS,
-    verticalRmsG: Math.sqrt(squareSums.vertical / samples.length),
-    horizontalRmsG: Math.sqrt(squareSums.horizontal / samples.length),
-    noiseRmsG: Math.sqrt(squareSums.noise / samples.length),
+    oscillationCount: countOscillations(verticalG),
+    verticalRmsG,
+    horizontalRmsG: Math.sqrt(Math.max(0, totalRmsG ** 2 - verticalRmsG ** 2)),
+    noiseRmsG: getRms(samples.map(({ noiseG }) => noiseG)),
   };
 }
 

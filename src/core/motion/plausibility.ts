@@ -2,7 +2,7 @@ import type { Cycle } from "./cycleMeter";
 
 const STANDARD_GRAVITY_CM_PER_S2 = 980.665;
 
-const MIN_CYCLE_MS = 360;
+const MIN_PERIOD_MS = 360;
 const MAX_VERTICAL_TRAVEL_CM = 18;
 const MAX_SWAY_RMS_G = 0.3;
 const MAX_HORIZONTAL_TO_VERTICAL_RATIO = 2.5;
@@ -27,7 +27,7 @@ function getMaxHorizontalRmsG({ verticalRmsG }: Cycle): number {
 /** Whether a person who walks with the phone in hand can produce the cycle. */
 export function isPlausibleStep(cycle: Cycle): boolean {
   return (
-    cycle.durationMs >= MIN_CYCLE_MS &&
+    cycle.durationMs / cycle.oscillationCount >= MIN_PERIOD_MS &&
     getVerticalTravelCm(cycle) <= MAX_VERTICAL_TRAVEL_CM &&
     cycle.horizontalRmsG <= getMaxHorizontalRmsG(cycle) &&
     cycle.noiseRmsG <= MAX_NOISE_TO_VERTICAL_RATIO * cycle.verticalRmsG

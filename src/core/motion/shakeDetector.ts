@@ -10,7 +10,7 @@ import {
 
 // Fixed, so that a higher stepSensitivity cannot cause a penalty.
 const MIN_PEAK_HEIGHT_G = getStepThresholdG(BASE_SENSITIVITY);
-const MIN_PEAK_PROMINENCE_G = 0.5;
+const MIN_PEAK_PROMINENCE_G = 0.4;
 const WALKING_ATTENUATION = 0.6;
 
 type ShakeDetector = (

@@ -42,6 +42,17 @@ it("measures a 20 Hz wave as noise", () => {
   expect(cycle.verticalRmsG).toBeCloseTo(0);
 });
 
+it.each([1, 4])(
+  "counts the oscillations in 1 s of a %s Hz wave",
+  (frequencyHz) => {
+    const cycle = measureCycle(
+      sampleWaveform(createWave(frequencyHz, 0.2, 1000)),
+    );
+
+    expect(cycle.oscillationCount).toBe(frequencyHz);
+  },
+);
+
 it("retains at most the last 1000 ms", () => {
   expect(measureCycle(createStillSamples(60_000)).durationMs).toBe(1000);
 });

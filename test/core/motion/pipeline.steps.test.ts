@@ -99,6 +99,10 @@ describe("motion that is not walking", () => {
     expect(runPipeline(samples).stepCount).toBe(0);
   });
 
+  it("counts no steps when only some peaks of a 4 Hz wave reach the threshold", () => {
+    expect(runPipeline(createSamples(createWave(4, 0.4))).stepCount).toBe(0);
+  });
+
   it("counts no steps when the phone is raised and lowered by 40 cm", () => {
     expect(runPipeline(createSamples(createWave(1, 0.8))).stepCount).toBe(0);
   });

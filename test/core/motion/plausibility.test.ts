@@ -2,6 +2,7 @@ import { isPlausibleStep } from "../../../src/core/motion/plausibility";
 
 const TYPICAL_STEP = {
   durationMs: 600,
+  oscillationCount: 1,
   verticalRmsG: 0.15,
   horizontalRmsG: 0.09,
   noiseRmsG: 0.07,
@@ -17,6 +18,7 @@ it.each([
 
 it.each([
   ["a 3 Hz cycle", { durationMs: 340 }],
+  ["two 4 Hz oscillations", { durationMs: 500, oscillationCount: 2 }],
   ["28 cm of vertical travel", { durationMs: 1000, verticalRmsG: 0.4 }],
   ["strong sideways waving", { verticalRmsG: 0.25, horizontalRmsG: 0.4 }],
   ["gentle tilting", { verticalRmsG: 0.04, horizontalRmsG: 0.15 }],
