@@ -13,7 +13,7 @@ import {
   getTimeOfDayMs,
   isOneTime,
 } from "../time/occurrence";
-import { getAlarmTriggers } from "./triggers";
+import { getAlarmTriggerIds } from "./triggers";
 
 /** Returns the enabled alarm that saving `input` produces. A skip survives only if the schedule is unchanged. */
 export function applyDraft(
@@ -95,7 +95,7 @@ export function applyScheduling(
     dueAfter = isCurrent ? alarm.dueAfter : toTimestamp(nowMs);
   }
   const updated = dueAfter === alarm.dueAfter ? alarm : { ...alarm, dueAfter };
-  const scheduledIds = getAlarmTriggers(updated).map(({ id }) => id);
+  const scheduledIds = getAlarmTriggerIds(updated);
   return scheduledIds.join() === alarm.scheduledIds.join()
     ? updated
     : { ...updated, scheduledIds };

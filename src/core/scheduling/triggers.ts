@@ -43,47 +43,43 @@ export type AlarmTrigger = WeeklyTrigger | OnceTrigger;
 
 export type Trigger = AlarmTrigger | SnoozeTrigger;
 
-/** Returns no triggers for an alarm that is not scheduled (dueAfter is null). */
-export function getAlarmTriggers(alarm: Alarm): AlarmTrigger[] {
+/** Returns the weekdays or the date of the alarm's triggers; none if it is not scheduled (dueAfter is null). */
+function getTriggerDays(alarm: Alarm): (number | string)[] {
   if (alarm.dueAfter === null) {
     return [];
   }
-  const {
-    id: alarmId,
-    hour,
-    minute,
-    label,
-    toneId,
-    vibrate,
-    skippedDate,
-    lastOccurrenceKey,
-    onceDate,
-  } = alarm;
-  const dueAfterMs = Date.parse(alarm.dueAfter);
-  const fields = {
-    alarmId,
-    hour,
-    minute,
-    label,
-    toneId,
-    vibrate,
-    skippedDate,
-    lastOccurrenceKey,
-    dueAfterMs,
-  };
-  const createId = (day: string | number): string =>
-    `${alarmId}/${day}/${hour}:${minute}`;
+  return isOneTime(alarm) && alarm.onceDate !== null
+    ? [alarm.onceDate]
+    : alarm.repeatDays;
+}
 
-  if (isOneTime(alarm) && onceDate !== null) {
-    return [
-      { kind: "once", id: createId(onceDate), date: onceDate, ...fields },
-    ];
-  }
-  return alarm.repeatDays.map((weekday) => ({
-    kind: "weekly",
-    id: createId(weekday),
-    weekday,
-    ...fields,
+function getTriggerId(
+  { id, hour, minute }: Alarm,
+  day: number | string,
+): string {
+  return `${id}/${day}/${hour}:${minute}`;
+}
+
+export function getAlarmTriggerIds(alarm: Alarm): string[] {
+  return getTriggerDays(alarm).map((day) => getTriggerId(alarm, day));
+}
+
+export function getAlarmTriggers(alarm: Alarm): AlarmTrigger[] {
+  const dueAfterMs = Date.parse(alarm.dueAfter ?? "");
+  return getTriggerDays(alarm).map((day) => ({
+    id: getTriggerId(alarm, day),
+    alarmId: alarm.id,
+    hour: alarm.hour,
+    minute: alarm.minute,
+    label: alarm.label,
+    toneId: alarm.toneId,
+    vibrate: alarm.vibrate,
+    skippedDate: alarm.skippedDate,
+    lastOccurrenceKey: alarm.lastOccurrenceKey,
+    dueAfterMs,
+    ...(typeof day === "string"
+      ? { kind: "once", date: day }
+      : { kind: "weekly", weekday: day }),
   }));
 }
 

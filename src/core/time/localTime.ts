@@ -1,5 +1,9 @@
 import { tzOffset } from "@date-fns/tz/tzOffset";
-import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  millisecondsInWeek,
+} from "date-fns/constants";
 
 // A `localMs` is a local date and time encoded as the UTC instant with the same
 // fields. Date's local getters are never used: Hermes caches the zone they read.
@@ -10,14 +14,20 @@ export interface ZonedTime {
   timeZone: string;
 }
 
+const FIRST_SUNDAY_MS = Date.parse("1970-01-04");
+
+// A power of two, and shorter than the time between two transitions of any zone.
+const MAX_INTERVAL_MINUTES = 4096;
+
 const offsetCache = new Map<string, Map<number, number>>();
 
-function lookUpOffsetMs(instantMs: number, timeZone: string): number {
+function lookUpOffsetMs(epochMinute: number, timeZone: string): number {
   const offsets = offsetCache.get(timeZone) ?? new Map<number, number>();
-  const cachedOffsetMs = offsets.get(instantMs);
+  const cachedOffsetMs = offsets.get(epochMinute);
   if (cachedOffsetMs !== undefined) {
     return cachedOffsetMs;
   }
+  const instantMs = epochMinute * millisecondsInMinute;
   const offsetMs =
     tzOffset(timeZone, new Date(instantMs)) * millisecondsInMinute;
   if (Number.isNaN(offsetMs)) {
@@ -25,18 +35,24 @@ function lookUpOffsetMs(instantMs: number, timeZone: string): number {
       `timeZone "${timeZone}" has no UTC offset at instantMs ${instantMs}`,
     );
   }
-  offsetCache.set(timeZone, offsets.set(instantMs, offsetMs));
+  offsetCache.set(timeZone, offsets.set(epochMinute, offsetMs));
   return offsetMs;
 }
 
-/** Intl look-ups are slow on a phone, so a day without a transition costs at most two. */
+/**
+ * Intl look-ups are slow on a phone. This halves a fixed interval around instantMs
+ * until both ends have one offset, so that all instants share a few cached look-ups.
+ */
 function getOffsetMs(instantMs: number, timeZone: string): number {
-  const dayStartMs = floorTo(instantMs, millisecondsInDay);
-  const startOffsetMs = lookUpOffsetMs(dayStartMs, timeZone);
-  const endOffsetMs = lookUpOffsetMs(dayStartMs + millisecondsInDay, timeZone);
-  return startOffsetMs === endOffsetMs
-    ? startOffsetMs
-    : lookUpOffsetMs(floorTo(instantMs, millisecondsInMinute), timeZone);
+  const epochMinute = Math.floor(instantMs / millisecondsInMinute);
+  for (let minutes = MAX_INTERVAL_MINUTES; minutes > 1; minutes /= 2) {
+    const startMinute = floorTo(epochMinute, minutes);
+    const offsetMs = lookUpOffsetMs(startMinute, timeZone);
+    if (offsetMs === lookUpOffsetMs(startMinute + minutes, timeZone)) {
+      return offsetMs;
+    }
+  }
+  return lookUpOffsetMs(epochMinute, timeZone);
 }
 
 export function floorTo(valueMs: number, unitMs: number): number {
@@ -61,6 +77,14 @@ export function toInstantMs(localMs: number, timeZone: string): number {
     localMs - getOffsetMs(localMs + millisecondsInDay, timeZone);
   const isSkipped = toLocalMs(afterTransitionMs, timeZone) !== localMs;
   return isSkipped ? beforeTransitionMs : afterTransitionMs;
+}
+
+/** Returns 0 for Sunday, without the cost of creating a Date. */
+export function getWeekday(localMs: number): number {
+  const elapsedMs = localMs - FIRST_SUNDAY_MS;
+  return Math.floor(
+    (elapsedMs - floorTo(elapsedMs, millisecondsInWeek)) / millisecondsInDay,
+  );
 }
 
 export function toTimestamp(instantMs: number): string {

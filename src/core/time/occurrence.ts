@@ -8,6 +8,8 @@ import {
 import { type Alarm, WEEKDAYS } from "../../models/Alarm";
 import {
   floorTo,
+  getWeekday,
+  parseOccurrenceKey,
   toInstantMs,
   toLocalDate,
   toLocalMs,
@@ -27,6 +29,8 @@ export interface Occurrence {
   atMs: number;
 }
 
+type OccurrenceTime = Omit<Occurrence, "key">;
+
 // skippedDate and lastOccurrenceKey can each exclude one week.
 const SEARCH_DAY_COUNT = 3 * daysInWeek;
 
@@ -38,38 +42,34 @@ export function isOneTime({ repeatDays }: Pick<Alarm, "repeatDays">): boolean {
   return repeatDays.length === 0;
 }
 
-function getOccurrenceOnDay(
-  schedule: Schedule,
-  localDayMs: number,
-  timeZone: string,
-): Occurrence | null {
-  if (
-    !isOneTime(schedule) &&
-    !schedule.repeatDays.includes(new Date(localDayMs).getUTCDay())
-  ) {
-    return null;
-  }
-  const localMs = localDayMs + getTimeOfDayMs(schedule);
-  const key = toOccurrenceKey(localMs);
-  const isSkipped =
-    schedule.skippedDate !== null && key.startsWith(schedule.skippedDate);
-  return isSkipped || key === schedule.lastOccurrenceKey
-    ? null
-    : { key, localMs, atMs: toInstantMs(localMs, timeZone) };
+function isScheduledOnDay(schedule: Schedule, localDayMs: number): boolean {
+  const { repeatDays, skippedDate, lastOccurrenceKey } = schedule;
+  return (
+    (isOneTime(schedule) || repeatDays.includes(getWeekday(localDayMs))) &&
+    (skippedDate === null || Date.parse(skippedDate) !== localDayMs) &&
+    (lastOccurrenceKey === null ||
+      parseOccurrenceKey(lastOccurrenceKey) !==
+        localDayMs + getTimeOfDayMs(schedule))
+  );
 }
 
-/** Finds the occurrence nearest to nowMs: after it for direction 1, at or before it for -1. */
+/**
+ * Finds the occurrence nearest to nowMs: after it for direction 1, at or before it
+ * for -1. Formatting a key costs more than the search, so the caller adds it.
+ */
 function findOccurrence(
   schedule: Schedule,
   { nowMs, timeZone }: ZonedTime,
   direction: 1 | -1,
-): Occurrence | null {
-  const matchDay = (localDayMs: number): Occurrence | null => {
-    const occurrence = getOccurrenceOnDay(schedule, localDayMs, timeZone);
-    const isMatch =
-      occurrence &&
-      (direction === 1 ? occurrence.atMs > nowMs : occurrence.atMs <= nowMs);
-    return isMatch ? occurrence : null;
+): OccurrenceTime | null {
+  const matchDay = (localDayMs: number): OccurrenceTime | null => {
+    if (!isScheduledOnDay(schedule, localDayMs)) {
+      return null;
+    }
+    const localMs = localDayMs + getTimeOfDayMs(schedule);
+    const atMs = toInstantMs(localMs, timeZone);
+    const isMatch = direction === 1 ? atMs > nowMs : atMs <= nowMs;
+    return isMatch ? { localMs, atMs } : null;
   };
   if (isOneTime(schedule)) {
     return schedule.onceDate === null
@@ -79,14 +79,16 @@ function findOccurrence(
   const todayMs = floorTo(toLocalMs(nowMs, timeZone), millisecondsInDay);
   // Index -1 covers an occurrence that a transition moves across midnight.
   for (let dayIndex = -1; dayIndex <= SEARCH_DAY_COUNT; dayIndex++) {
-    const occurrence = matchDay(
-      todayMs + direction * dayIndex * millisecondsInDay,
-    );
-    if (occurrence) {
-      return occurrence;
+    const match = matchDay(todayMs + direction * dayIndex * millisecondsInDay);
+    if (match) {
+      return match;
     }
   }
   return null;
+}
+
+function createOccurrence({ localMs, atMs }: OccurrenceTime): Occurrence {
+  return { key: toOccurrenceKey(localMs), localMs, atMs };
 }
 
 /** Returns the first occurrence strictly after nowMs that is not skipped and has not rung. */
@@ -94,7 +96,8 @@ export function getNextOccurrence(
   schedule: Schedule,
   time: ZonedTime,
 ): Occurrence | null {
-  return findOccurrence(schedule, time, 1);
+  const match = findOccurrence(schedule, time, 1);
+  return match && createOccurrence(match);
 }
 
 /** Returns the latest occurrence in (dueAfterMs, nowMs] that is not skipped and has not rung. */
@@ -103,8 +106,8 @@ export function getDueOccurrence(
   dueAfterMs: number,
   time: ZonedTime,
 ): Occurrence | null {
-  const occurrence = findOccurrence(schedule, time, -1);
-  return occurrence && occurrence.atMs > dueAfterMs ? occurrence : null;
+  const match = findOccurrence(schedule, time, -1);
+  return match && match.atMs > dueAfterMs ? createOccurrence(match) : null;
 }
 
 /** Returns the onceDate for an alarm that is saved or enabled now; null if it repeats. */
