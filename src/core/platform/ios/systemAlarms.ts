@@ -1,9 +1,11 @@
+import { millisecondsInMinute } from "date-fns/constants";
 import { version as getUuidVersion } from "uuid";
 
 import {
   PERMISSION_STATUSES,
   type PermissionStatus,
 } from "../../../models/Permission";
+import { floorTo } from "../../time/localTime";
 import type { Spec } from "../native/NativeAlarmKitIOS";
 import type { LogError } from "../services";
 import {
@@ -18,6 +20,15 @@ const RETRY_UUID_VERSION = 4;
 
 const isRetry = (id: string): boolean =>
   getUuidVersion(id) === RETRY_UUID_VERSION;
+
+function hasAlarmInMinute(alarms: PlannedSystemAlarm[], atMs: number): boolean {
+  const minuteMs = floorTo(atMs, millisecondsInMinute);
+  return alarms.some(
+    ({ schedule }) =>
+      "fixed" in schedule &&
+      floorTo(schedule.fixed.atMs, millisecondsInMinute) === minuteMs,
+  );
+}
 
 /** AlarmKit. No method rejects, because notifications carry the alarm when it fails. */
 interface SystemAlarms {
@@ -132,9 +143,11 @@ export function createSystemAlarms(
       const requests = alarms.map(createRequest);
       const scheduledAlarms = (await logFailure(alarmKit.getAlarms())) ?? [];
       // Cancelling precedes adding, so that no minute ever has two alarms.
-      for (const { id, isAlerting } of scheduledAlarms) {
+      for (const { id, isAlerting, atMs } of scheduledAlarms) {
         const isPlanned = requests.some((request) => request.id === id);
-        if (!isPlanned && !isAlerting && !isRetry(id)) {
+        const isRequiredRetry =
+          isRetry(id) && atMs !== undefined && !hasAlarmInMinute(alarms, atMs);
+        if (!isPlanned && !isAlerting && !isRequiredRetry) {
           await logFailure(alarmKit.cancelAlarm(id));
         }
       }

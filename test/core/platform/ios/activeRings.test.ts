@@ -79,6 +79,21 @@ describe("extendRings", () => {
     expect(toRingSeconds(phone.manager.getAlarms()[0].atMs)).toBe(95);
   });
 
+  test("in the background, replaces a retry in the minute of a fallback alert", async () => {
+    phone.setForeground(false);
+    phone.advanceToRingSeconds(35);
+    phone.manager.pressStop();
+
+    await extendAt(36);
+
+    expect(
+      phone.manager
+        .getAlarms()
+        .slice(0, 2)
+        .map(({ atMs }) => toRingSeconds(atMs)),
+    ).toEqual([60, 180]);
+  });
+
   test("after a step, leaves no alert for at least 60 s", async () => {
     await extendAt(1);
 
