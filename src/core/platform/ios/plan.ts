@@ -9,6 +9,9 @@ import {
 import { type PlannedSystemAlarm, planSystemAlarms } from "./planSystemAlarms";
 import { getUpcomingRings } from "./upcomingRings";
 
+// Must exceed MAX_UPCOMING_RING_COUNT, so that the first ring without a notification is known.
+const SYSTEM_ALARM_RING_COUNT = 30;
+
 interface Plan {
   notifications: PlannedNotification[];
   systemAlarms: PlannedSystemAlarm[];
@@ -23,11 +26,15 @@ export function createPlan(
   activeRings: ActiveRing[],
   time: ZonedTime,
 ): Plan {
-  const rings = getUpcomingRings(triggers, time, MAX_UPCOMING_RING_COUNT + 1);
-  const upcomingRings = rings.slice(0, MAX_UPCOMING_RING_COUNT);
+  const rings = getUpcomingRings(triggers, time, SYSTEM_ALARM_RING_COUNT);
+  const notificationRings = rings.slice(0, MAX_UPCOMING_RING_COUNT);
   return {
-    notifications: planNotifications(upcomingRings, activeRings, time.nowMs),
-    systemAlarms: planSystemAlarms(upcomingRings, activeRings, time),
+    notifications: planNotifications(
+      notificationRings,
+      activeRings,
+      time.nowMs,
+    ),
+    systemAlarms: planSystemAlarms(rings, activeRings, time),
     nextRingMs: rings.at(0)?.startedAtMs ?? null,
     coverageEndMs: rings.at(MAX_UPCOMING_RING_COUNT)?.startedAtMs ?? null,
   };

@@ -1,8 +1,17 @@
-import { millisecondsInDay } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
-import { type ActiveRing, getRingId } from "../../scheduling/ring";
+import {
+  type ActiveRing,
+  getRingId,
+  RING_TIMEOUT_MS,
+} from "../../scheduling/ring";
 import type { Trigger } from "../../scheduling/triggers";
-import { CHAIN_INTERVAL_MS, getFallbackTimesMs } from "./fallbackTimes";
+import { floorTo } from "../../time/localTime";
+import {
+  CHAIN_INTERVAL_MS,
+  getFallbackTimesMs,
+  getLatestExpiryMs,
+} from "./fallbackTimes";
 import type { UpcomingRing } from "./upcomingRings";
 
 /** iOS keeps 64 pending requests and drops the rest without an error. */
@@ -12,8 +21,17 @@ export const MAX_NOTIFICATION_COUNT = 60;
 const LONG_CHAIN_LENGTH = 20;
 const SHORT_CHAIN_LENGTH = 10;
 
+// Reminders cover the time from the end of the long chain to the ring's expiry.
+const REMINDER_INTERVAL_MS = 5 * millisecondsInMinute;
+const REMINDER_COUNT =
+  (RING_TIMEOUT_MS - LONG_CHAIN_LENGTH * CHAIN_INTERVAL_MS) /
+  REMINDER_INTERVAL_MS;
+
 export const MAX_UPCOMING_RING_COUNT =
-  MAX_NOTIFICATION_COUNT - LONG_CHAIN_LENGTH - SHORT_CHAIN_LENGTH;
+  MAX_NOTIFICATION_COUNT -
+  LONG_CHAIN_LENGTH -
+  SHORT_CHAIN_LENGTH -
+  REMINDER_COUNT;
 
 // Exceeds the largest difference between two UTC offsets.
 const ZONE_CHANGE_MARGIN_MS = 2 * millisecondsInDay;
@@ -79,25 +97,50 @@ function planChain(
   }));
 }
 
-/** Returns one notification per upcoming ring and the two chains, earliest first. */
+function planReminders(
+  chain: PlannedNotification[],
+  expiresAtMs: number,
+): PlannedNotification[] {
+  const last = chain.at(-1);
+  if (!last) {
+    return [];
+  }
+  // Rounded, so that reminders keep their times while the fallback chain moves.
+  const startMs = floorTo(last.atMs, REMINDER_INTERVAL_MS);
+  return Array.from({ length: REMINDER_COUNT }, (_, index) => ({
+    ...last,
+    atMs: startMs + (index + 1) * REMINDER_INTERVAL_MS,
+  })).filter(({ atMs }) => atMs + CHAIN_INTERVAL_MS < expiresAtMs);
+}
+
+function planLongChain(ring: UpcomingRing): PlannedNotification[] {
+  const chain = planChain(ring, LONG_CHAIN_LENGTH);
+  return [
+    ...chain,
+    ...planReminders(chain, ring.startedAtMs + RING_TIMEOUT_MS),
+  ];
+}
+
+/** Returns one notification per upcoming ring, the two chains and the reminders, earliest first. */
 export function planNotifications(
   upcomingRings: UpcomingRing[],
   activeRings: ActiveRing[],
   nowMs: number,
 ): PlannedNotification[] {
   const fallbackChain = planFallbackChain(activeRings, nowMs);
-  const followUpCounts =
-    fallbackChain.length > 0
-      ? [SHORT_CHAIN_LENGTH]
-      : [LONG_CHAIN_LENGTH, SHORT_CHAIN_LENGTH];
   // Simultaneous rings share the chain of the first one.
-  const chainRings = upcomingRings.filter(
+  const [firstRing, secondRing] = upcomingRings.filter(
     (ring, index) => ring.startedAtMs !== upcomingRings[index - 1]?.startedAtMs,
   );
+  const [longChainRing, shortChainRing] =
+    fallbackChain.length > 0 ? [null, firstRing] : [firstRing, secondRing];
   return [
     ...fallbackChain,
+    ...planReminders(fallbackChain, getLatestExpiryMs(activeRings)),
     ...upcomingRings.flatMap((ring) =>
-      planChain(ring, followUpCounts[chainRings.indexOf(ring)] ?? 0),
+      ring === longChainRing
+        ? planLongChain(ring)
+        : planChain(ring, ring === shortChainRing ? SHORT_CHAIN_LENGTH : 0),
     ),
   ].sort((a, b) => a.atMs - b.atMs);
 }

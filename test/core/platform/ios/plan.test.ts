@@ -39,11 +39,11 @@ const getSchedulesAtMinuteZero = (plan) =>
   getRelativeSchedules(plan).filter(({ minute }) => minute === 0);
 const getRelativeMinutes = (plan) =>
   getRelativeSchedules(plan).map(({ minute }) => minute);
-const createChain = (startSeconds, length) =>
-  Array.from({ length }, (_, index) => startSeconds + index * 30);
+const createChain = (startSeconds, length, intervalSeconds = 30) =>
+  Array.from({ length }, (_, index) => startSeconds + index * intervalSeconds);
 
 describe("notifications", () => {
-  test("form a 10-minute chain, then a 5-minute chain, then one per ring", () => {
+  test("form a 10-minute chain with reminders, then a 5-minute chain, then one per ring", () => {
     const plan = planAlarms(
       ONE_TIME,
       { ...ONE_TIME, hour: 8 },
@@ -52,6 +52,7 @@ describe("notifications", () => {
 
     expect(getNotificationSeconds(plan)).toEqual([
       ...createChain(0, 21),
+      ...createChain(900, 9, 300),
       ...createChain(3600, 11),
       7200,
     ]);
@@ -60,12 +61,15 @@ describe("notifications", () => {
   test("form one chain for simultaneous rings", () => {
     expect(getNotificationSeconds(planAlarms(ONE_TIME, ONE_TIME))).toEqual([
       0,
-      ...createChain(0, 21),
+      ...getNotificationSeconds(planAlarms(ONE_TIME)),
     ]);
   });
 
   test("of a started ring begin 60 s after its last interaction", () => {
-    expect(getNotificationSeconds(planRings(1))).toEqual(createChain(60, 20));
+    expect(getNotificationSeconds(planRings(1))).toEqual([
+      ...createChain(60, 20),
+      ...createChain(900, 9, 300),
+    ]);
   });
 
   test("of a started ring end before its expiry", () => {
@@ -166,7 +170,7 @@ describe("coverageEndMs", () => {
     expect(planAlarms(ONE_TIME).coverageEndMs).toBeNull();
   });
 
-  test("is the 31st ring of a daily alarm", () => {
-    expect(toRingSeconds(planAlarms({}).coverageEndMs)).toBe(30 * DAY_SECONDS);
+  test("is the 21st ring of a daily alarm", () => {
+    expect(toRingSeconds(planAlarms({}).coverageEndMs)).toBe(20 * DAY_SECONDS);
   });
 });
