@@ -5,6 +5,7 @@ import {
   findSession,
   getAllSessions,
   getOccurrenceId,
+  isHistoryFull,
   listStoredChanges,
 } from "./records";
 
@@ -52,7 +53,7 @@ export function assertDueOccurrencesAreLogged(transitions) {
     if (result !== "failed" && result !== "blocked") {
       scheduledAlarms.delete(action.alarmId);
     }
-    if (after.stored.sessions.length >= 30) {
+    if (isHistoryFull(after)) {
       getAllSessions(before).forEach((session) =>
         evictedIds.add(getOccurrenceId(session)),
       );

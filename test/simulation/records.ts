@@ -13,6 +13,9 @@ export const getAllSessions = ({ stored, app }) => [
   ...(app?.sessions ?? []),
 ];
 
+/** Only then can a session end and be evicted between two snapshots. */
+export const isHistoryFull = ({ stored }) => stored.sessions.length >= 30;
+
 export function findSession(sessions, occurrence) {
   return sessions.find(
     ({ alarmId, occurrenceKey }) =>
@@ -27,6 +30,7 @@ export function listStoredChanges(transitions) {
     before.stored.sessions.map((previous) => ({
       previous,
       next: findSession(after.stored.sessions, previous),
+      after,
     })),
   );
 }

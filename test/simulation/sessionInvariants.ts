@@ -6,6 +6,7 @@ import {
   getOccurrenceId,
   getRingId,
   getRingingSessions,
+  isHistoryFull,
   listStoredChanges,
 } from "./records";
 
@@ -35,15 +36,15 @@ export function assertDismissalNeedsTargetOrHold(transitions) {
 }
 
 export function assertActiveSessionsPersist(transitions) {
-  for (const { previous, next } of listStoredChanges(transitions)) {
-    if (previous.endedAt === null) {
-      assert(next, `${previous.id} was removed while ${previous.state}`);
+  for (const { previous, next, after } of listStoredChanges(transitions)) {
+    assert(
+      next || previous.endedAt !== null || isHistoryFull(after),
+      `${previous.id} was removed while ${previous.state}`,
+    );
+    if (next?.state === "missed") {
       const idleMs =
         Date.parse(next.endedAt) - Date.parse(next.lastInteractionAt);
-      assert(
-        next.state !== "missed" || idleMs >= HOUR_MS,
-        `${next.id} was missed after ${idleMs} ms`,
-      );
+      assert(idleMs >= HOUR_MS, `${next.id} was missed after ${idleMs} ms`);
     }
   }
 }

@@ -24,7 +24,7 @@ export function updateHold({ services, state, commands }: Runtime): void {
   if (heldSec === state.get(holdSecondsAtom)) {
     return;
   }
-  state.set(holdSecondsAtom, heldSec);
+  state.set(holdSecondsAtom, Math.min(heldSec, HOLD_DURATION_SEC));
   if (heldSec >= HOLD_DURATION_SEC) {
     void commands.recordProgress("holdComplete");
   } else if (heldSec % INTERACTION_INTERVAL_SEC === 1) {
