@@ -7,7 +7,6 @@ import {
   View,
   type ViewStyle,
 } from "react-native";
-import { Pressable as GesturePressable } from "react-native-gesture-handler";
 
 import type { ColorName } from "./tokens";
 import { useColors } from "./useColors";
@@ -21,8 +20,6 @@ export interface TouchableProps extends AccessibilityProps {
   disabled?: boolean;
   hitSlop?: number;
   pressRetentionOffset?: number;
-  /** Set inside a swipeable row, where a swipe must cancel the press. */
-  isInSwipeable?: boolean;
   stateLayerColor?: ColorName;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -30,7 +27,6 @@ export interface TouchableProps extends AccessibilityProps {
 
 /** The base of every control: a role, a name, and the pressed, focused and disabled states. */
 export function Touchable({
-  isInSwipeable,
   stateLayerColor = "onSurface",
   style,
   children,
@@ -39,18 +35,14 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const Component = isInSwipeable ? GesturePressable : Pressable;
   const layerStyle = {
     backgroundColor: colors[stateLayerColor],
     borderRadius: StyleSheet.flatten(style)?.borderRadius,
   };
   return (
-    <Component
+    <Pressable
       role="button"
       {...props}
-      // On a phone, Gesture Handler's Pressable does not translate aria-* props.
-      accessibilityLabel={props["aria-label"]}
-      accessibilityState={{ checked: props["aria-checked"] }}
       onPress={() => {
         setIsFocused(false);
         onPress?.();
@@ -59,7 +51,7 @@ export function Touchable({
       onBlur={() => setIsFocused(false)}
       style={[style, props.disabled && styles.disabled]}
     >
-      {({ pressed }: { pressed: boolean }) => (
+      {({ pressed }) => (
         <>
           {(pressed || isFocused) && (
             <View style={[styles.stateLayer, layerStyle]} />
@@ -67,7 +59,7 @@ export function Touchable({
           {children}
         </>
       )}
-    </Component>
+    </Pressable>
   );
 }
 

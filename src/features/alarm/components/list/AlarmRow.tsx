@@ -58,7 +58,6 @@ export const AlarmRow = memo(function AlarmRow({
     <SwipeToDelete onSwipe={() => actions.requestDelete(alarm)}>
       <Card>
         <Touchable
-          isInSwipeable
           aria-label={joinDetails(
             name,
             days,
@@ -105,7 +104,6 @@ export const AlarmRow = memo(function AlarmRow({
         </Touchable>
         <View style={styles.toggle}>
           <Switch
-            isInSwipeable
             aria-label={name}
             isOn={enabled}
             onChange={(isOn) => actions.toggleAlarm(id, isOn)}

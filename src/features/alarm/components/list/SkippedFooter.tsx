@@ -33,7 +33,6 @@ export function SkippedFooter({
           {t("alarm.skipping", { date: formatDate(skippedLocalMs) })}
         </Text>
         <Button
-          isInSwipeable
           label={t("alarm.undo")}
           variant="tonal"
           size="small"
