@@ -40,6 +40,21 @@ body > div:has([aria-modal]) {
   transform: translateZ(0);
 }
 
+/* As on a phone: a multiline input grows with its text, and nested text adds no line height. */
+.phone textarea {
+  field-sizing: content;
+}
+.phone span {
+  line-height: 0;
+}
+
+.phone ::selection {
+  background: light-dark(#5a53a84d, #ffb4544d);
+}
+[tabindex="-1"]:focus-visible {
+  outline: none;
+}
+
 .system-bars {
   position: absolute;
   inset: 0;
@@ -47,10 +62,11 @@ body > div:has([aria-modal]) {
   align-items: flex-start;
   gap: 4px;
   padding: 20px 30px;
-  color: white;
   font: 15px/16px Outfit-Medium;
-  mix-blend-mode: difference;
   pointer-events: none;
+}
+.system-bars > * {
+  color: inherit !important;
 }
 .system-bars::before {
   content: attr(data-time);
@@ -62,7 +78,8 @@ body > div:has([aria-modal]) {
   inset: auto 33% 8px;
   height: 4px;
   border-radius: 2px;
-  background: #999;
+  background: currentColor;
+  opacity: 0.4;
 }
 
 @media (width >= 860px) {

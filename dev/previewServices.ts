@@ -1,7 +1,7 @@
 import { i18n } from "../src/core/i18n/i18n";
 import { deviceLifecycle } from "../src/core/platform/deviceLifecycle";
 import { deviceStore } from "../src/core/platform/deviceStore";
-import type { Services, Store } from "../src/core/platform/services";
+import type { Clock, Services, Store } from "../src/core/platform/services";
 import { browserClock } from "./fakes/browserClock";
 import {
   createBrowserAlarmPlayer,
@@ -31,15 +31,28 @@ const createStoreError = (operation: string, key: string): Error =>
   new Error(`Simulated ${operation} failure for key "${key}"`);
 
 const failingStore: Store = {
-  load: (key) =>
-    getPhoneOptions().failsReads
+  load(key) {
+    const { failsReads, stallsReads } = getPhoneOptions();
+    if (stallsReads) {
+      return new Promise(() => {});
+    }
+    return failsReads
       ? Promise.reject(createStoreError("read", key))
-      : deviceStore.load(key),
+      : deviceStore.load(key);
+  },
   save: (key, text) =>
     getPhoneOptions().failsWrites
       ? Promise.reject(createStoreError("write", key))
       : deviceStore.save(key, text),
   remove: deviceStore.remove,
+};
+
+const failingClock: Clock = {
+  ...browserClock,
+  getTimeZone: () =>
+    getPhoneOptions().hasUnknownTimeZone
+      ? "Etc/Unknown"
+      : browserClock.getTimeZone(),
 };
 
 function createPreviewScheduler(): FakeScheduler {
@@ -55,6 +68,10 @@ function createPreviewScheduler(): FakeScheduler {
     await requestPermission();
     updatePhoneOptions({ permissions: scheduler.permissions });
   };
+  scheduler.getCoverageEndMs = () =>
+    getPhoneOptions().isTriggerLimitReached
+      ? scheduler.getNextTriggerMs()
+      : null;
   scheduler.openSystemSettings = async (kind) =>
     previewStore.set(panelMessageAtom, {
       text: `A phone would now open its “${i18n.t(`permissions.${kind}.name`)}” settings. Here, change the permission below.`,
@@ -76,8 +93,8 @@ export function createPreviewServices(): PreviewServices {
       activate: () => previewStore.set(isKeptAwakeAtom, true),
       deactivate: () => previewStore.set(isKeptAwakeAtom, false),
     },
-    clock: browserClock,
+    clock: failingClock,
     lifecycle: deviceLifecycle,
-    logError: (operation, error) => console.warn(`${operation} failed`, error),
+    logError: (operation, error) => console.error(`${operation} failed`, error),
   };
 }

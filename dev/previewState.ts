@@ -11,6 +11,12 @@ export interface PhoneOptions {
   isSensorAvailable: boolean;
   failsWrites: boolean;
   failsReads: boolean;
+  /** Reads never settle, so the app stays on its splash screen. */
+  stallsReads: boolean;
+  /** The app receives a zone that Intl rejects, which causes a render error. */
+  hasUnknownTimeZone: boolean;
+  /** The scheduler reports that the next occurrence is beyond the iOS notification limit. */
+  isTriggerLimitReached: boolean;
   /** The phone frame of a wide window always has them. */
   hasSystemBars: boolean;
 }
@@ -23,6 +29,9 @@ const DEFAULT_OPTIONS: PhoneOptions = {
   isSensorAvailable: true,
   failsWrites: false,
   failsReads: false,
+  stallsReads: false,
+  hasUnknownTimeZone: false,
+  isTriggerLimitReached: false,
   hasSystemBars: false,
 };
 

@@ -2,16 +2,15 @@ import { millisecondsInHour } from "date-fns/constants";
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 
-import type { Clock } from "../../src/core/platform/services";
 import { toInstantMs, toOccurrenceKey } from "../../src/core/time/localTime";
 import { phoneOptionsAtom, updatePhoneOptions } from "../previewState";
 import { useLocalNowMs } from "./useLocalNowMs";
 
 const TIME_ZONES = Intl.supportedValuesOf("timeZone");
 
-export function ClockControls({ clock }: { clock: Clock }): ReactNode {
+export function ClockControls(): ReactNode {
   const { clockOffsetMs, timeZone } = useAtomValue(phoneOptionsAtom);
-  const currentText = toOccurrenceKey(useLocalNowMs(clock));
+  const currentText = toOccurrenceKey(useLocalNowMs());
   const [typedText, setTypedText] = useState<string | null>(null);
 
   function setClock(): void {

@@ -47,9 +47,9 @@ export function ControlPanel({
           </p>
         )}
         <PhoneStatus />
-        <ClockControls clock={services.clock} />
+        <ClockControls />
         <PhoneControls />
-        <DataControls clock={services.clock} />
+        <DataControls />
       </div>
     </aside>
   );

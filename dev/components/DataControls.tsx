@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 
 import { deviceStore } from "../../src/core/platform/deviceStore";
-import type { Clock } from "../../src/core/platform/services";
+import { browserClock } from "../fakes/browserClock";
 import { createSampleData } from "../sampleData";
 
-export function DataControls({ clock }: { clock: Clock }): ReactNode {
+export function DataControls(): ReactNode {
   async function loadSampleData(): Promise<void> {
     const data = createSampleData({
-      nowMs: clock.getNowMs(),
-      timeZone: clock.getTimeZone(),
+      nowMs: browserClock.getNowMs(),
+      timeZone: browserClock.getTimeZone(),
     });
     for (const [key, value] of Object.entries(data)) {
       await deviceStore.save(key, JSON.stringify(value));

@@ -17,6 +17,9 @@ export function PhoneControls(): ReactNode {
       <OptionCheckbox label="24-hour clock" option="uses24HourClock" />
       <OptionCheckbox label="Fail writes" option="failsWrites" />
       <OptionCheckbox label="Fail reads on reload" option="failsReads" />
+      <OptionCheckbox label="Stall reads on reload" option="stallsReads" />
+      <OptionCheckbox label="Unknown time zone" option="hasUnknownTimeZone" />
+      <OptionCheckbox label="iOS alarm limit" option="isTriggerLimitReached" />
       <OptionCheckbox label="System bars" option="hasSystemBars" />
     </section>
   );

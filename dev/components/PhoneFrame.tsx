@@ -6,11 +6,8 @@ import {
   SafeAreaInsetsContext,
 } from "react-native-safe-area-context";
 
-import { formatTimeParts } from "../../src/core/i18n/format";
-import type { Clock } from "../../src/core/platform/services";
-import { Icon } from "../../src/ui/Icon";
 import { phoneOptionsAtom } from "../previewState";
-import { useLocalNowMs } from "./useLocalNowMs";
+import { SystemBars } from "./SystemBars";
 
 // page.css has the same three values.
 const WIDE_WINDOW_PX = 860;
@@ -21,13 +18,9 @@ const SYSTEM_BAR_INSETS = { top: 48, right: 0, bottom: 24, left: 0 };
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** Gives the app a phone's size, insets and system bars. A narrow window is the phone itself. */
-export function PhoneFrame({
-  clock,
-  children,
-}: PropsWithChildren<{ clock: Clock }>): ReactNode {
+export function PhoneFrame({ children }: PropsWithChildren): ReactNode {
   const { width, height } = useWindowDimensions();
   const options = useAtomValue(phoneOptionsAtom);
-  const localNowMs = useLocalNowMs(clock);
   const isWide = width >= WIDE_WINDOW_PX;
   const hasSystemBars = isWide || options.hasSystemBars;
   const size = isWide
@@ -46,18 +39,7 @@ export function PhoneFrame({
           {children}
         </SafeAreaInsetsContext>
       </SafeAreaFrameContext>
-      {hasSystemBars && (
-        <div
-          className="system-bars"
-          aria-hidden
-          data-time={
-            formatTimeParts(localNowMs, options.uses24HourClock).digits
-          }
-        >
-          <Icon name="signal-cellular-3" size={16} color="onSky" />
-          <Icon name="battery-80" size={16} color="onSky" />
-        </div>
-      )}
+      {hasSystemBars && <SystemBars />}
     </main>
   );
 }

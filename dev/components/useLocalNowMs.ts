@@ -1,8 +1,8 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { useSyncExternalStore } from "react";
 
-import type { Clock } from "../../src/core/platform/services";
 import { floorTo, toLocalMs } from "../../src/core/time/localTime";
+import { browserClock } from "../fakes/browserClock";
 
 const POLL_INTERVAL_MS = 200;
 
@@ -12,10 +12,10 @@ function subscribeToPolling(handler: () => void): () => void {
 }
 
 /** The simulated phone's current local minute. */
-export function useLocalNowMs(clock: Clock): number {
+export function useLocalNowMs(): number {
   return useSyncExternalStore(subscribeToPolling, () =>
     floorTo(
-      toLocalMs(clock.getNowMs(), clock.getTimeZone()),
+      toLocalMs(browserClock.getNowMs(), browserClock.getTimeZone()),
       millisecondsInMinute,
     ),
   );
