@@ -4,20 +4,12 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { HOLD_DURATION_SEC } from "../atoms/ringing/hold";
-import {
-  holdSecondsAtom,
-  isHoldFallbackAtom,
-} from "../atoms/ringing/ringingAtoms";
 import { primarySessionAtom } from "../atoms/sessionAtoms";
-import { HoldButton } from "../features/ringing/components/HoldButton";
-import type { RingSession } from "../models/RingSession";
 import { Button } from "../ui/Button";
-import { Icon } from "../ui/Icon";
+import { IconEmblem } from "../ui/IconEmblem";
 import { MessageView } from "../ui/MessageView";
 import { screenStyles } from "../ui/Screen";
-
-const ICON_SIZE_DP = 72;
+import { RingingFallback } from "./RingingFallback";
 
 /** Replaces the screens after a render error. It uses no SVG, animation or time zone, any of which may be the cause. */
 export function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
@@ -36,13 +28,7 @@ export function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
         <RingingFallback session={session} />
       ) : (
         <MessageView
-          illustration={
-            <Icon
-              name="weather-cloudy-alert"
-              size={ICON_SIZE_DP}
-              color="primary"
-            />
-          }
+          illustration={<IconEmblem name="weather-cloudy-alert" />}
           title={t("crash.title")}
           body={t("crash.body")}
         >
@@ -55,31 +41,6 @@ export function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
         </MessageView>
       )}
     </ScrollView>
-  );
-}
-
-function RingingFallback({ session }: { session: RingSession }): ReactNode {
-  const { t } = useTranslation();
-  const isHoldFallback = useAtomValue(isHoldFallbackAtom);
-  const remainingSec = HOLD_DURATION_SEC - useAtomValue(holdSecondsAtom);
-  return (
-    <MessageView
-      illustration={
-        <Icon
-          name={isHoldFallback ? "gesture-tap-hold" : "shoe-print"}
-          size={ICON_SIZE_DP}
-          color="primary"
-        />
-      }
-      title={
-        isHoldFallback
-          ? t("time.seconds", { count: remainingSec })
-          : `${session.stepsCounted} / ${session.targetSteps}`
-      }
-      body={t(isHoldFallback ? "ringing.sensorBody" : "ringing.hint")}
-    >
-      {isHoldFallback && <HoldButton size="extraLarge" />}
-    </MessageView>
   );
 }
 

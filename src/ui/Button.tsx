@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.full,
   },
-  narrow: { paddingHorizontal: SPACING.md },
+  narrow: { minWidth: 72, paddingHorizontal: SPACING.md },
   label: { flexShrink: 1, userSelect: "none" },
 });

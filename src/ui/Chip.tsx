@@ -7,7 +7,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 import { useColors } from "./useColors";
 
 /** Several chips share one line, which limits how far their text can grow. */
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.25;
 
 interface ChipProps extends TouchableProps {
   text: string;

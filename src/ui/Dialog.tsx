@@ -9,6 +9,9 @@ import { Text } from "./Text";
 import { RADII, SPACING } from "./tokens";
 import { useColors } from "./useColors";
 
+/** Leaves space for the body on a small screen. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 interface DialogProps {
   icon: IconName;
   title: string;
@@ -59,7 +62,12 @@ export function Dialog({
             contentContainerStyle={styles.content}
           >
             <Icon name={icon} color={isDestructive ? "error" : "primary"} />
-            <Text role="heading" size="header" weight="semiBold">
+            <Text
+              role="heading"
+              size="header"
+              weight="semiBold"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            >
               {title}
             </Text>
             <Text color="onSurfaceVariant">{body}</Text>
@@ -83,10 +91,9 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    padding: SPACING.xl,
   },
   dialog: {
-    width: "100%",
+    width: "90%",
     maxWidth: 400,
     maxHeight: "90%",
     gap: SPACING.card,

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "./accessibility";
+import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { SPACING } from "./tokens";
 
@@ -17,20 +18,30 @@ export function FieldError({
   useAnnouncement(message);
   return (
     message !== undefined && (
-      <Text
-        role="alert"
-        size="secondary"
-        weight="medium"
-        color="error"
-        isCentered={isCentered}
-        style={styles.message}
-      >
-        {message}
-      </Text>
+      <View style={[styles.row, isCentered && styles.centered]}>
+        <Icon name="alert-circle" size={16} color="error" />
+        <Text
+          role="alert"
+          size="secondary"
+          weight="medium"
+          color="error"
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </View>
     )
   );
 }
 
 const styles = StyleSheet.create({
-  message: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.md },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.card,
+    paddingBottom: SPACING.md,
+  },
+  centered: { justifyContent: "center", paddingHorizontal: 0 },
+  message: { flexShrink: 1 },
 });

@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "./Text";
-import { SPACING } from "./tokens";
+import { SPACING, type TEXT_SIZES } from "./tokens";
 
 interface MessageViewProps {
   illustration?: ReactNode;
   title: string;
+  titleSize?: keyof typeof TEXT_SIZES;
   body: string;
   /** The action that resolves the state. */
   children: ReactNode;
@@ -16,6 +17,7 @@ interface MessageViewProps {
 export function MessageView({
   illustration,
   title,
+  titleSize = "headline",
   body,
   children,
 }: MessageViewProps): ReactNode {
@@ -23,7 +25,7 @@ export function MessageView({
     <View style={styles.container}>
       {illustration}
       <View style={styles.text}>
-        <Text role="heading" size="headline" weight="semiBold" isCentered>
+        <Text role="heading" size={titleSize} weight="semiBold" isCentered>
           {title}
         </Text>
         <Text color="onSurfaceVariant" isCentered>

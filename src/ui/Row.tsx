@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { type AccessibilityProps, StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
+import { useIsNarrowScreen } from "./screenSize";
 import { Text } from "./Text";
 import { type ColorName, SPACING } from "./tokens";
 
@@ -9,6 +10,8 @@ interface RowProps {
   icon: IconName;
   title: string;
   subtitle?: string;
+  /** Shares the line of the title, which leaves the subtitle the full width. */
+  titleAccessory?: ReactNode;
   iconColor?: ColorName;
   titleColor?: ColorName;
   subtitleColor?: ColorName;
@@ -18,11 +21,12 @@ interface RowProps {
   children?: ReactNode;
 }
 
-/** An icon, a title and a trailing control inside a Card. */
+/** An icon, a title and a trailing control inside a Card. A narrow screen omits the icon. */
 export function Row({
   icon,
   title,
   subtitle,
+  titleAccessory,
   iconColor,
   titleColor,
   subtitleColor = "onSurfaceVariant",
@@ -30,12 +34,24 @@ export function Row({
   canWrap,
   children,
 }: RowProps): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   return (
-    <View style={[styles.row, canWrap && styles.wrapping]}>
+    <View
+      style={[
+        styles.row,
+        isNarrow && styles.narrow,
+        canWrap && styles.wrapping,
+      ]}
+    >
       <View style={styles.leading} {...textAccessibility}>
-        <Icon name={icon} color={iconColor} />
+        {!isNarrow && <Icon name={icon} color={iconColor} />}
         <View style={styles.text}>
-          <Text color={titleColor}>{title}</Text>
+          <View style={styles.titleLine}>
+            <Text color={titleColor} style={styles.text}>
+              {title}
+            </Text>
+            {titleAccessory}
+          </View>
           {subtitle !== undefined && (
             <Text size="caption" color={subtitleColor}>
               {subtitle}
@@ -58,14 +74,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.sm,
   },
-  wrapping: { flexWrap: "wrap", alignContent: "center" },
+  narrow: { paddingRight: SPACING.lg },
+  wrapping: { flexWrap: "wrap", alignContent: "center", columnGap: 0 },
   leading: {
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.lg,
+    gap: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  text: { flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
 });

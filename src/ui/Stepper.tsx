@@ -10,7 +10,7 @@ import type { IconName } from "./Icon";
 import { RepeatButton } from "./RepeatButton";
 import { Row } from "./Row";
 import { Text } from "./Text";
-import { parseDigits, TextField } from "./TextField";
+import { parseDigits, TextField, UNDERLINE_WIDTH_DP } from "./TextField";
 import { SPACING, TOUCH_TARGET_DP } from "./tokens";
 
 const MAX_DIGIT_COUNT = 4;
@@ -136,7 +136,7 @@ const styles = StyleSheet.create({
   invisible: { opacity: 0 },
   inputArea: {
     position: "absolute",
-    top: 0,
+    top: UNDERLINE_WIDTH_DP,
     bottom: 0,
     left: -SPACING.lg,
     right: -SPACING.lg,

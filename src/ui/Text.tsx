@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, type ReactNode, useContext } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -6,6 +6,9 @@ import {
 
 import { type ColorName, FONTS, getMaxFontScale, TEXT_SIZES } from "./tokens";
 import { useColors } from "./useColors";
+
+/** Limits the font scale of the text on a screen that has to fit without scrolling. */
+export const MaxFontScaleContext = createContext(Infinity);
 
 interface TextProps extends NativeTextProps {
   size?: keyof typeof TEXT_SIZES;
@@ -26,10 +29,11 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const { fontSize, lineHeight } = TEXT_SIZES[size];
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(fontSize)}
+      maxFontSizeMultiplier={Math.min(getMaxFontScale(fontSize), maxFontScale)}
       {...props}
       style={[
         !isNested && { lineHeight },

@@ -4,6 +4,8 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { FONTS, getMaxFontScale, TEXT_SIZES } from "./tokens";
 import { useColors } from "./useColors";
 
+export const UNDERLINE_WIDTH_DP = 2;
+
 interface TextFieldProps extends TextInputProps {
   "aria-label": string;
   size?: keyof typeof TEXT_SIZES;
@@ -59,7 +61,7 @@ export function parseDigits(text: string): number {
 const styles = StyleSheet.create({
   input: {
     padding: 0,
-    borderBottomWidth: 2,
+    borderBottomWidth: UNDERLINE_WIDTH_DP,
     borderBottomColor: "transparent",
     outlineStyle: "solid",
     outlineWidth: 0,

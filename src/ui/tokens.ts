@@ -94,7 +94,7 @@ export const TEXT_SIZES = {
   caption: { fontSize: 13, lineHeight: 17 },
 };
 
-const MAX_SCALED_FONT_SIZE = 48;
+const MAX_SCALED_FONT_SIZE = 44;
 
 /** The system font scale enlarges text up to MAX_SCALED_FONT_SIZE; larger text keeps its size. */
 export function getMaxFontScale(fontSize: number): number {

@@ -12,7 +12,7 @@ import { SUN_COLORS } from "./palettes";
 
 const GLOW_RADIUS_FACTOR = 2.8;
 
-interface SunProps {
+export interface DiscProps {
   radius: number;
   /** The centre, measured from the left and bottom edges of the parent. */
   left: `${number}%`;
@@ -23,7 +23,7 @@ export const Sun = memo(function Sun({
   radius,
   left,
   bottom,
-}: SunProps): ReactNode {
+}: DiscProps): ReactNode {
   const glowId = useId();
   const discId = useId();
   const glowRadius = radius * GLOW_RADIUS_FACTOR;

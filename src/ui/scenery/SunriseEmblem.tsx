@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsShortScreen } from "../screenSize";
 import { RADII } from "../tokens";
 import { Hills } from "./Hills";
+import { Moon } from "./Moon";
 import { SKIES } from "./palettes";
 import { Sky } from "./Sky";
 import { type Star, Stars } from "./Stars";
@@ -10,6 +12,7 @@ import { Sun } from "./Sun";
 
 const SIZE_DP = 200;
 const GROUND_HEIGHT_DP = 32;
+const SHORT_SCREEN_SCALE = 0.75;
 const STARS: Star[] = [
   [18, 26, 1.2],
   [33, 13, 0.8],
@@ -23,17 +26,24 @@ const STARS: Star[] = [
 /** The round illustration of empty and error states. */
 export function SunriseEmblem({ isNight }: { isNight?: boolean }): ReactNode {
   const palette = isNight ? SKIES.card : SKIES.dawn;
+  const scale = useIsShortScreen() ? SHORT_SCREEN_SCALE : 1;
+  const size = SIZE_DP * scale;
+  const groundHeight = GROUND_HEIGHT_DP * scale;
   return (
-    <View aria-hidden style={styles.emblem}>
-      <View style={styles.sky}>
+    <View aria-hidden style={[styles.emblem, { width: size, height: size }]}>
+      <View style={{ height: size - groundHeight }}>
         <Sky palette={palette} />
       </View>
       <Stars stars={STARS} />
-      {!isNight && <Sun radius={38} left="50%" bottom={68} />}
+      {isNight ? (
+        <Moon radius={26 * scale} left="52%" bottom={114 * scale} />
+      ) : (
+        <Sun radius={38 * scale} left="50%" bottom={68 * scale} />
+      )}
       <Hills
         palette={SKIES.card}
-        ridgeHeight={46}
-        groundHeight={GROUND_HEIGHT_DP}
+        ridgeHeight={46 * scale}
+        groundHeight={groundHeight}
       />
     </View>
   );
@@ -41,10 +51,7 @@ export function SunriseEmblem({ isNight }: { isNight?: boolean }): ReactNode {
 
 const styles = StyleSheet.create({
   emblem: {
-    width: SIZE_DP,
-    height: SIZE_DP,
     borderRadius: RADII.full,
     overflow: "hidden",
   },
-  sky: { height: SIZE_DP - GROUND_HEIGHT_DP },
 });

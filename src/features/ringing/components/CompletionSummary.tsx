@@ -8,8 +8,12 @@ import { getWakeDurationMs } from "../../../core/session/history";
 import type { RingSession } from "../../../models/RingSession";
 import { useAnnouncement } from "../../../ui/accessibility";
 import { Card } from "../../../ui/Card";
+import { useIsShortScreen } from "../../../ui/screenSize";
 import { Text } from "../../../ui/Text";
 import { SPACING } from "../../../ui/tokens";
+
+/** Keeps the three statistics on one line. */
+const MAX_STATISTIC_FONT_SCALE = 1.15;
 
 export function CompletionSummary({
   session,
@@ -17,6 +21,7 @@ export function CompletionSummary({
   session: RingSession;
 }): ReactNode {
   const { t } = useTranslation();
+  const isShort = useIsShortScreen();
   useAnnouncement(t("ringing.goodMorning"));
   const statistics = [
     {
@@ -45,14 +50,23 @@ export function CompletionSummary({
         {t("ringing.goodMorning")}
       </Text>
       {session.label !== "" && (
-        <Text size="header" color="onMorningSky" isCentered>
+        <Text
+          size={isShort ? "body" : "header"}
+          color="onMorningSky"
+          isCentered
+        >
           {session.label}
         </Text>
       )}
       <Card color="morningSkyHighlight" style={styles.statistics}>
         {statistics.map(({ value, caption }) => (
           <View key={caption} accessible style={styles.statistic}>
-            <Text size="headline" weight="medium" color="onMorningSky">
+            <Text
+              size={isShort ? "subtitle" : "headline"}
+              maxFontSizeMultiplier={MAX_STATISTIC_FONT_SCALE}
+              weight="medium"
+              color="onMorningSky"
+            >
               {value}
             </Text>
             <Text size="caption" color="onMorningSky">
@@ -73,7 +87,8 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     gap: SPACING.md,
     marginTop: SPACING.xl,
-    padding: SPACING.card,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.card,
   },
   statistic: { flexGrow: 1, alignItems: "center" },
 });

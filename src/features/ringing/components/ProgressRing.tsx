@@ -11,7 +11,7 @@ import { isPenaltyAtom, progressAtom } from "../progressAtoms";
 import { StepPulse } from "./StepPulse";
 
 const SIZE_DP = 272;
-const MIN_SIZE_DP = 176;
+const MIN_SIZE_DP = 152;
 const THICKNESS_DP = 16;
 const FILL_EASING_MS = 300;
 /** The ring has a fixed size, which limits how far its text can grow. */

@@ -10,15 +10,13 @@ import {
 import { localNowMsAtom } from "../../../atoms/timeAtoms";
 import { Badge } from "../../../ui/Badge";
 import { ClockText } from "../../../ui/ClockText";
+import { useIsShortScreen } from "../../../ui/screenSize";
 import { Text } from "../../../ui/Text";
 
 const labelAtom = atom((get) => get(primarySessionAtom)?.label ?? "");
 
-export function RingingHeader({
-  isCompact,
-}: {
-  isCompact: boolean;
-}): ReactNode {
+export function RingingHeader(): ReactNode {
+  const isShort = useIsShortScreen();
   const { t } = useTranslation();
   const localNowMs = useAtomValue(localNowMsAtom);
   const label = useAtomValue(labelAtom);
@@ -31,13 +29,13 @@ export function RingingHeader({
       <ClockText
         role="heading"
         localMs={localNowMs}
-        size={isCompact ? "display" : "clock"}
+        size={isShort ? "display" : "clock"}
         weight="light"
         color="onSky"
       />
       {label !== "" && (
         <Text
-          size={isCompact ? "body" : "header"}
+          size={isShort ? "body" : "header"}
           weight="medium"
           color="onSky"
           isCentered

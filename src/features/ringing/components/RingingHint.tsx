@@ -69,17 +69,21 @@ function Instruction({
   body?: string;
 }): ReactNode {
   useAnnouncement(title);
-  return (
-    <>
-      <Text size="subtitle" weight="semiBold" color="onSky" isCentered>
-        {title}
+  const titleText = (
+    <Text size="subtitle" weight="semiBold" color="onSky" isCentered>
+      {title}
+    </Text>
+  );
+  // A second line reaches the bright horizon, where white text needs a darker background.
+  return body === undefined ? (
+    titleText
+  ) : (
+    <Card color="skyShade" style={styles.instruction}>
+      {titleText}
+      <Text size="secondary" color="onSky" isCentered>
+        {body}
       </Text>
-      {body !== undefined && (
-        <Text color="onSky" isCentered>
-          {body}
-        </Text>
-      )}
-    </>
+    </Card>
   );
 }
 
@@ -102,9 +106,14 @@ function PenaltyWarning(): ReactNode {
 const styles = StyleSheet.create({
   hint: {
     alignSelf: "stretch",
-    minHeight: 56,
+    minHeight: 58,
     alignItems: "center",
-    gap: SPACING.xs,
+    gap: SPACING.sm,
+  },
+  instruction: {
+    maxWidth: "100%",
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
   warning: {
     maxWidth: "100%",

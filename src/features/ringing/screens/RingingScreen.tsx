@@ -1,10 +1,7 @@
 import { useAtomValue } from "jotai";
 import { type ReactNode, useState } from "react";
 import { ScrollView, StatusBar, StyleSheet, View } from "react-native";
-import {
-  useSafeAreaFrame,
-  useSafeAreaInsets,
-} from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { isHoldFallbackAtom } from "../../../atoms/ringing/ringingAtoms";
 import {
@@ -12,6 +9,8 @@ import {
   isRingingAtom,
 } from "../../../atoms/sessionAtoms";
 import { screenStyles } from "../../../ui/Screen";
+import { useIsShortScreen } from "../../../ui/screenSize";
+import { MaxFontScaleContext } from "../../../ui/Text";
 import { DARK_COLORS, SPACING } from "../../../ui/tokens";
 import { ColorsContext } from "../../../ui/useColors";
 import { CompletionSummary } from "../components/CompletionSummary";
@@ -23,72 +22,84 @@ import { RingingHint } from "../components/RingingHint";
 import { StepProgress } from "../components/StepProgress";
 import { SUN_END_TOP_DP, SunriseScene } from "../components/SunriseScene";
 
-const COMPACT_HEIGHT_DP = 720;
 const COMPACT_SCENE_SCALE = 0.55;
 const MIN_CONTROLS_HEIGHT_DP = 56;
 
+// The count and the hint must be visible together, because a walking user does not scroll.
+const MAX_FONT_SCALE = 1.5;
+const SHORT_SCREEN_MAX_FONT_SCALE = 1.25;
+
 export function RingingScreen(): ReactNode {
+  const isShort = useIsShortScreen();
+  return (
+    <ColorsContext value={DARK_COLORS}>
+      <MaxFontScaleContext
+        value={isShort ? SHORT_SCREEN_MAX_FONT_SCALE : MAX_FONT_SCALE}
+      >
+        <RingingLayout />
+      </MaxFontScaleContext>
+    </ColorsContext>
+  );
+}
+
+function RingingLayout(): ReactNode {
   const insets = useSafeAreaInsets();
-  const isCompact = useSafeAreaFrame().height < COMPACT_HEIGHT_DP;
+  const isShort = useIsShortScreen();
   const isRinging = useAtomValue(isRingingAtom);
   const isHoldFallback = useAtomValue(isHoldFallbackAtom);
   const completedSession = useAtomValue(completedSessionAtom);
   const [controlsHeight, setControlsHeight] = useState(MIN_CONTROLS_HEIGHT_DP);
 
   // The hold button needs the height that a full-size sun would take.
-  const sceneScale = isCompact || isHoldFallback ? COMPACT_SCENE_SCALE : 1;
-  const bottomMargin = Math.max(insets.bottom + SPACING.xs, SPACING.lg);
+  const sceneScale = isShort || isHoldFallback ? COMPACT_SCENE_SCALE : 1;
+  const bottomMargin = Math.max(insets.bottom + SPACING.md, SPACING.lg);
 
   return (
-    <ColorsContext value={DARK_COLORS}>
-      <View
-        style={[
-          styles.screen,
-          { paddingTop: insets.top, paddingBottom: bottomMargin },
-        ]}
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: bottomMargin },
+      ]}
+    >
+      <StatusBar
+        barStyle={completedSession ? "dark-content" : "light-content"}
+      />
+      <SunriseScene
+        groundHeight={SPACING.md + controlsHeight + bottomMargin}
+        scale={sceneScale}
+        isComplete={completedSession !== null}
+      />
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        style={{ marginBottom: SUN_END_TOP_DP * sceneScale + SPACING.sm }}
+        contentContainerStyle={[screenStyles.column, styles.content]}
       >
-        <StatusBar
-          barStyle={completedSession ? "dark-content" : "light-content"}
-        />
-        <SunriseScene
-          groundHeight={SPACING.md + controlsHeight + bottomMargin}
-          scale={sceneScale}
-          isComplete={completedSession !== null}
-        />
-        <ScrollView
-          tabIndex={0}
-          alwaysBounceVertical={false}
-          style={{ marginBottom: SUN_END_TOP_DP * sceneScale + SPACING.md }}
-          contentContainerStyle={[screenStyles.column, styles.content]}
-        >
-          <View style={styles.spacer} />
-          {isRinging && (
-            <>
-              <RingingHeader isCompact={isCompact} />
-              <View style={styles.spacer} />
-              {isHoldFallback ? <HoldProgress /> : <StepProgress />}
-              <View style={styles.smallSpacer} />
-              <RingingHint />
-            </>
-          )}
-          {completedSession && <CompletionSummary session={completedSession} />}
-          <View
-            style={completedSession ? styles.largeSpacer : styles.smallSpacer}
-          />
-        </ScrollView>
+        <View style={styles.spacer} />
+        {isRinging && (
+          <>
+            <RingingHeader />
+            <View style={styles.spacer} />
+            {isHoldFallback ? <HoldProgress /> : <StepProgress />}
+            <View style={styles.smallSpacer} />
+            <RingingHint />
+          </>
+        )}
+        {completedSession && <CompletionSummary session={completedSession} />}
         <View
-          onLayout={(event) =>
-            setControlsHeight(event.nativeEvent.layout.height)
-          }
-          style={[screenStyles.column, styles.controls]}
-        >
-          {isHoldFallback && (
-            <HoldButton size={isCompact ? "large" : "extraLarge"} />
-          )}
-          {isRinging && <RingingControls />}
-        </View>
+          style={completedSession ? styles.largeSpacer : styles.smallSpacer}
+        />
+      </ScrollView>
+      <View
+        onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
+        style={[screenStyles.column, styles.controls]}
+      >
+        {isHoldFallback && (
+          <HoldButton size={isShort ? "large" : "extraLarge"} />
+        )}
+        {isRinging && <RingingControls />}
       </View>
-    </ColorsContext>
+    </View>
   );
 }
 
@@ -99,13 +110,13 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: SPACING.card,
   },
-  smallSpacer: { flexGrow: 1, height: SPACING.sm },
-  spacer: { flexGrow: 2, height: SPACING.sm },
+  smallSpacer: { flexGrow: 1, height: SPACING.md },
+  spacer: { flexGrow: 2, height: SPACING.md },
   largeSpacer: { flexGrow: 6 },
   controls: {
     minHeight: MIN_CONTROLS_HEIGHT_DP,
     justifyContent: "center",
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xxl,
+    maxWidth: 360,
   },
 });

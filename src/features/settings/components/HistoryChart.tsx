@@ -13,7 +13,9 @@ import { RADII, SPACING } from "../../../ui/tokens";
 import { useColors } from "../../../ui/useColors";
 
 const CHART_HEIGHT_DP = 52;
-const MIN_BAR_HEIGHT_DP = 8;
+const MIN_BAR_HEIGHT_DP = 10;
+/** A shorter history is padded with empty slots, so that it still reads as a chart. */
+const MIN_SLOT_COUNT = 10;
 
 /** One bar a session, oldest first, beside the median. A missed session is an outlined bar. */
 export function HistoryChart({
@@ -68,6 +70,15 @@ export function HistoryChart({
             ]}
           />
         ))}
+        {Array.from(
+          { length: Math.max(MIN_SLOT_COUNT - sessions.length, 0) },
+          (_, index) => (
+            <View
+              key={index}
+              style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}
+            />
+          ),
+        )}
       </View>
     </View>
   );
@@ -82,14 +93,22 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.lg,
   },
-  median: { flexGrow: 1, flexShrink: 1 },
+  // The chart fills the width only when it wraps to its own line.
+  median: { flexGrow: 1000, flexShrink: 1 },
   chart: {
+    flexGrow: 1,
     flexShrink: 1,
     height: CHART_HEIGHT_DP,
     flexDirection: "row",
     alignItems: "flex-end",
+    justifyContent: "space-between",
     gap: SPACING.xs,
   },
-  bar: { flexShrink: 1, width: 10, borderRadius: RADII.full },
+  bar: {
+    flexShrink: 1,
+    width: 10,
+    height: MIN_BAR_HEIGHT_DP,
+    borderRadius: RADII.full,
+  },
   missedBar: { height: CHART_HEIGHT_DP, borderWidth: 1.5 },
 });

@@ -57,11 +57,15 @@ function HistoryRow({ session }: { session: RingSession }): ReactNode {
           t("history.snoozes", { count: session.snoozesUsed }),
         )}
         textAccessibility={{ accessible: true }}
-      >
-        <Text size="secondary" color={isMissed ? "error" : "onSurfaceVariant"}>
-          {isMissed ? t("history.missed") : formatWakeDuration(durationMs)}
-        </Text>
-      </Row>
+        titleAccessory={
+          <Text
+            size="secondary"
+            color={isMissed ? "error" : "onSurfaceVariant"}
+          >
+            {isMissed ? t("history.missed") : formatWakeDuration(durationMs)}
+          </Text>
+        }
+      />
     </>
   );
 }

@@ -6,8 +6,10 @@ import { HOLD_DURATION_SEC } from "../../../atoms/ringing/hold";
 import type { Sensitivity } from "../../../core/motion/types";
 import { useAnnouncement } from "../../../ui/accessibility";
 import { Button } from "../../../ui/Button";
+import { Card } from "../../../ui/Card";
+import { Icon } from "../../../ui/Icon";
 import { Text } from "../../../ui/Text";
-import { SPACING } from "../../../ui/tokens";
+import { RADII, SPACING } from "../../../ui/tokens";
 import { useTestWalk } from "../hooks/useTestWalk";
 import { TRACE_HEIGHT_DP } from "../signalTrace";
 import { SignalChart } from "./SignalChart";
@@ -52,9 +54,22 @@ export function TestWalkMeter(sensitivity: Sensitivity): ReactNode {
             stepSensitivity={sensitivity.stepSensitivity}
           />
         ) : (
-          <Text size="secondary" color={error ? "error" : "onSurfaceVariant"}>
-            {error ?? t("settings.testIdle")}
-          </Text>
+          <Card
+            color={error ? "errorContainer" : "surfaceVariant"}
+            style={styles.note}
+          >
+            <Icon
+              name={error ? "alert-circle-outline" : "sine-wave"}
+              color={error ? "onErrorContainer" : "primary"}
+            />
+            <Text
+              size="secondary"
+              color={error ? "onErrorContainer" : "onSurfaceVariant"}
+              style={styles.noteText}
+            >
+              {error ?? t("settings.testIdle")}
+            </Text>
+          </Card>
         )}
       </View>
       <Button
@@ -81,7 +96,15 @@ const styles = StyleSheet.create({
   counts: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xxl },
   chart: {
     minHeight: TRACE_HEIGHT_DP,
-    justifyContent: "center",
-    marginBottom: SPACING.xs,
+    marginBottom: SPACING.sm,
   },
+  note: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADII.toast,
+  },
+  noteText: { flex: 1 },
 });

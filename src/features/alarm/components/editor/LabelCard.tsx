@@ -6,6 +6,7 @@ import { getLabelLength, MAX_LABEL_LENGTH } from "../../../../models/Alarm";
 import { Card } from "../../../../ui/Card";
 import { FieldError } from "../../../../ui/FieldError";
 import { Icon } from "../../../../ui/Icon";
+import { useIsNarrowScreen } from "../../../../ui/screenSize";
 import { Text } from "../../../../ui/Text";
 import { TextField } from "../../../../ui/TextField";
 import { SPACING } from "../../../../ui/tokens";
@@ -17,6 +18,7 @@ export function LabelCard({
   onChange,
 }: DraftFormProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const inputRef = useRef<TextInput>(null);
   const isInvalid = errors.label !== undefined;
   return (
@@ -28,14 +30,14 @@ export function LabelCard({
         onPress={() => inputRef.current?.focus()}
         style={styles.row}
       >
-        <Icon name="label-outline" />
+        {!isNarrow && <Icon name="label-outline" />}
         <View style={styles.field}>
           <View style={styles.captions}>
             <Text
               aria-hidden
               size="caption"
               color="onSurfaceVariant"
-              style={styles.field}
+              style={styles.caption}
             >
               {t("editor.label")}
             </Text>
@@ -51,7 +53,12 @@ export function LabelCard({
             placeholder={t("editor.labelPlaceholder")}
             isInvalid={isInvalid}
             value={draft.label}
-            onChangeText={(label) => onChange({ label })}
+            multiline
+            scrollEnabled={false}
+            submitBehavior="blurAndSubmit"
+            onChangeText={(text) =>
+              onChange({ label: text.replace(/[\r\n]+/g, " ") })
+            }
           />
         </View>
       </Pressable>
@@ -64,10 +71,16 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.lg,
+    gap: SPACING.md,
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.md,
   },
   field: { flex: 1 },
-  captions: { flexDirection: "row", gap: SPACING.sm },
+  captions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.sm,
+    justifyContent: "flex-end",
+  },
+  caption: { flexGrow: 1, flexShrink: 1 },
 });

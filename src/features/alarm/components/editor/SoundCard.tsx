@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: SPACING.sm,
   },
-  toneName: { flexShrink: 1 },
+  toneName: { flexShrink: 1, textAlign: "right" },
 });

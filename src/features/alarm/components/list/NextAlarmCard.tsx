@@ -17,19 +17,21 @@ import {
 import { toLocalMs } from "../../../../core/time/localTime";
 import { Card } from "../../../../ui/Card";
 import { Hills } from "../../../../ui/scenery/Hills";
+import { Moon } from "../../../../ui/scenery/Moon";
 import { SKIES } from "../../../../ui/scenery/palettes";
 import { Sky } from "../../../../ui/scenery/Sky";
 import { type Star, Stars } from "../../../../ui/scenery/Stars";
 import { Sun } from "../../../../ui/scenery/Sun";
+import { useIsNarrowScreen } from "../../../../ui/screenSize";
 import { Text } from "../../../../ui/Text";
 import { SPACING } from "../../../../ui/tokens";
 import type { AlarmActions } from "../../hooks/useAlarmActions";
 import { SkipButton } from "../SkipButton";
 
 const STARS: Star[] = [
-  [78, 9, 0.8],
-  [88, 14, 1.4],
-  [96, 28, 1],
+  [76, 6, 0.8],
+  [93, 12, 1.4],
+  [97, 30, 1],
   [95, 48, 0.8],
 ];
 
@@ -39,6 +41,7 @@ export function NextAlarmCard({
   onSetSkipped: AlarmActions["setSkipped"];
 }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const next = useAtomValue(nextAlarmAtom);
   const { nowMs, timeZone } = useAtomValue(zonedTimeAtom);
   const localNowMs = useAtomValue(localNowMsAtom);
@@ -57,16 +60,26 @@ export function NextAlarmCard({
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Sky palette={SKIES.card} />
         <Stars stars={STARS} />
-        {next && <Sun radius={26} left="82%" bottom={20} />}
+        {next ? (
+          <Sun radius={26} left="82%" bottom={20} />
+        ) : (
+          <Moon radius={16} left="85%" bottom={42} />
+        )}
         <Hills palette={SKIES.card} ridgeHeight={22} groundHeight={0} />
       </View>
       <View style={styles.content}>
         <Text size="secondary" color="onSkyVariant">
           {next ? formatCaption(next.occurrence.atMs) : t("list.allOffCaption")}
         </Text>
-        <Text size="headline" weight="medium" color="onSky">
+        <Text
+          size={isNarrow ? "header" : "headline"}
+          weight="medium"
+          color="onSky"
+        >
           {next
-            ? formatRingsIn(next.occurrence.atMs, nowMs)
+            ? preventBreakBeforeUnits(
+                formatRingsIn(next.occurrence.atMs, nowMs),
+              )
             : t("list.allOffTitle")}
         </Text>
         <View style={styles.action}>
@@ -82,6 +95,10 @@ export function NextAlarmCard({
       </View>
     </Card>
   );
+}
+
+function preventBreakBeforeUnits(text: string): string {
+  return text.replace(/(\d) /g, "$1\u00A0");
 }
 
 const styles = StyleSheet.create({

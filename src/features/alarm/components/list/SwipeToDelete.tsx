@@ -69,7 +69,12 @@ function DeleteAction({
 const styles = StyleSheet.create({
   row: { marginBottom: SPACING.md },
   swipeable: { overflow: "visible" },
-  action: { width: 96, alignItems: "center", justifyContent: "center" },
+  action: {
+    minWidth: 96,
+    paddingHorizontal: SPACING.lg,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   actionBackground: {
     position: "absolute",
     top: 0,
