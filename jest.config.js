@@ -16,7 +16,10 @@ const createPlatformProject = (platform) => ({
   haste: { defaultPlatform: platform, platforms: ["android", "ios", "native"] },
   resolver: "react-native-reanimated/jest/resolver",
   testMatch: ["<rootDir>/test/**/*.test.tsx"],
-  setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+  setupFilesAfterEnv: [
+    "<rootDir>/test/setup.js",
+    "<rootDir>/test/support/environment.js",
+  ],
   transformIgnorePatterns,
 });
 
