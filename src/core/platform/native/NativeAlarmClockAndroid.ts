@@ -26,7 +26,7 @@ export interface Spec extends TurboModule {
 
   /** Returns the unfinished rings, including the last expired one of each alarm. */
   getRings(): Promise<string>;
-  /** Starts or updates each ring, unless it was finished. */
+  /** Starts or updates each ring. */
   extendRings(ringsJson: string): Promise<void>;
   finishRings(ringIds: string[]): Promise<void>;
   /** Keeps the activity over the lock screen while no ring is active. */
@@ -36,7 +36,7 @@ export interface Spec extends TurboModule {
 
   /** Plays a test tone, which is not persisted. An active or later ring replaces it. */
   playTone(toneId: string): void;
-  /** Ends the test tone and both overrides, and never a ring. */
+  /** Ends the test tone, and never a ring. */
   stopTone(): void;
   /** Caps the native volume ramp for 5 s. volume is from 0 to 1. */
   limitVolume(volume: number): void;
