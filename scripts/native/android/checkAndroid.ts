@@ -6,14 +6,22 @@ import path from "node:path";
 import { codegenConfig } from "../../../package.json";
 import { type AutolinkingConfig, checkAutolinking } from "./checkAutolinking";
 import { checkManifest } from "./checkManifest";
-import { checkResources, checkToneMapping, checkXmlSyntax } from "./checkResources";
+import {
+  checkResources,
+  checkToneMapping,
+  checkXmlSyntax,
+} from "./checkResources";
 import { checkSpec } from "./checkSpec";
 import { readSourceFiles } from "./sourceFiles";
 
 function runPackageScript(script: string, scriptArguments: string[]): string {
-  return execFileSync(process.execPath, [path.join("node_modules", script), ...scriptArguments], {
-    encoding: "utf8",
-  });
+  return execFileSync(
+    process.execPath,
+    [path.join("node_modules", script), ...scriptArguments],
+    {
+      encoding: "utf8",
+    },
+  );
 }
 
 /** Runs the two commands of React Native's Gradle plugin, and returns the Java sources. */
@@ -21,11 +29,10 @@ function generateJavaSpecs(): string[] {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), "sunstep-codegen-"));
   const schemaPath = path.join(outputDirectory, "schema.json");
   try {
-    runPackageScript("@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js", [
-      "--platform=android",
-      schemaPath,
-      codegenConfig.jsSrcsDir,
-    ]);
+    runPackageScript(
+      "@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js",
+      ["--platform=android", schemaPath, codegenConfig.jsSrcsDir],
+    );
     runPackageScript("react-native/scripts/generate-specs-cli.js", [
       "--platform=android",
       `--schemaPath=${schemaPath}`,

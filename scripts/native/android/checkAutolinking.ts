@@ -4,11 +4,18 @@ import path from "node:path";
 /** The part of the output of `react-native config` that is checked. */
 export interface AutolinkingConfig {
   project: { android: { packageName: string } };
-  dependencies: Record<string, { platforms: { android?: { sourceDir: string } | null } }>;
+  dependencies: Record<
+    string,
+    { platforms: { android?: { sourceDir: string } | null } }
+  >;
 }
 
 const FORBIDDEN_TEXTS = [
-  { file: "build.gradle", text: "jcenter()", reason: "Gradle 9 has removed it" },
+  {
+    file: "build.gradle",
+    text: "jcenter()",
+    reason: "Gradle 9 has removed it",
+  },
   {
     file: "src/main/AndroidManifest.xml",
     text: "android.permission.INTERNET",
@@ -26,15 +33,21 @@ const REQUIRED_PACKAGES = [
 function checkLibrary(name: string, sourceDirectory: string): string[] {
   return FORBIDDEN_TEXTS.filter(({ file, text }) => {
     const filePath = path.join(sourceDirectory, file);
-    return existsSync(filePath) && readFileSync(filePath, "utf8").includes(text);
-  }).map(({ file, text, reason }) => `${name} has ${text} in ${file}, but ${reason}`);
+    return (
+      existsSync(filePath) && readFileSync(filePath, "utf8").includes(text)
+    );
+  }).map(
+    ({ file, text, reason }) => `${name} has ${text} in ${file}, but ${reason}`,
+  );
 }
 
-export function checkAutolinking(dependencies: AutolinkingConfig["dependencies"]): string[] {
+export function checkAutolinking(
+  dependencies: AutolinkingConfig["dependencies"],
+): string[] {
   return [
-    ...REQUIRED_PACKAGES.filter((name) => !dependencies[name]?.platforms.android).map(
-      (name) => `${name} is not autolinked`,
-    ),
+    ...REQUIRED_PACKAGES.filter(
+      (name) => !dependencies[name]?.platforms.android,
+    ).map((name) => `${name} is not autolinked`),
     ...Object.entries(dependencies).flatMap(([name, { platforms }]) =>
       platforms.android ? checkLibrary(name, platforms.android.sourceDir) : [],
     ),

@@ -18,37 +18,57 @@ const parser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: "",
   removeNSPrefix: true,
-  isArray: (tag) => ["uses-permission", "activity", "receiver", "service"].includes(tag),
+  isArray: (tag) =>
+    ["uses-permission", "activity", "receiver", "service"].includes(tag),
 });
 
 function hasKotlinClass(files: SourceFiles, qualifiedName: string): boolean {
   const segments = qualifiedName.split(".");
   const source = files[`java/${segments.join("/")}.kt`] ?? "";
   return (
-    new RegExp(`^package ${segments.slice(0, -1).join("\\.")}$`, "m").test(source) &&
-    new RegExp(`^class ${segments.at(-1)}\\b`, "m").test(source)
+    new RegExp(`^package ${segments.slice(0, -1).join("\\.")}$`, "m").test(
+      source,
+    ) && new RegExp(`^class ${segments.at(-1)}\\b`, "m").test(source)
   );
 }
 
-export function checkManifest(files: SourceFiles, packageName: string): string[] {
-  const manifest: Manifest = parser.parse(files["AndroidManifest.xml"]).manifest;
+export function checkManifest(
+  files: SourceFiles,
+  packageName: string,
+): string[] {
+  const manifest: Manifest = parser.parse(
+    files["AndroidManifest.xml"],
+  ).manifest;
   const { activity = [], receiver = [], service = [] } = manifest.application;
   const problems: string[] = [];
 
-  for (const { name } of [manifest.application, ...activity, ...receiver, ...service]) {
+  for (const { name } of [
+    manifest.application,
+    ...activity,
+    ...receiver,
+    ...service,
+  ]) {
     if (!hasKotlinClass(files, packageName + name)) {
       problems.push(`manifest component ${name} has no Kotlin class`);
     }
   }
   for (const { name, exported, directBootAware } of [...receiver, ...service]) {
     if (exported !== "false") {
-      problems.push(`${name} must set exported="false", or another app can start it`);
+      problems.push(
+        `${name} must set exported="false", or another app can start it`,
+      );
     }
     if (directBootAware !== "true") {
-      problems.push(`${name} must set directBootAware="true" to run before the first unlock`);
+      problems.push(
+        `${name} must set directBootAware="true" to run before the first unlock`,
+      );
     }
   }
-  if (manifest["uses-permission"].some(({ name }) => name === "android.permission.INTERNET")) {
+  if (
+    manifest["uses-permission"].some(
+      ({ name }) => name === "android.permission.INTERNET",
+    )
+  ) {
     problems.push("only the debug manifest may request INTERNET");
   }
   return problems;

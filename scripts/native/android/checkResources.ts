@@ -14,12 +14,17 @@ function getDefinedResources(file: string, text: string): string[] {
 }
 
 function getReferencedResources(file: string, text: string): string[] {
-  const pattern = file.endsWith(".kt") ? /(?<![\w.])R\.(\w+)\.(\w+)/g : /[">]@(\w+)\/([\w.]+)/g;
+  const pattern = file.endsWith(".kt")
+    ? /(?<![\w.])R\.(\w+)\.(\w+)/g
+    : /[">]@(\w+)\/([\w.]+)/g;
   return findMatches(text, pattern).map((match) => match.join("/"));
 }
 
 /** toneFiles are the names in assets/tones, which Gradle adds as raw resources. */
-export function checkResources(files: SourceFiles, toneFiles: string[]): string[] {
+export function checkResources(
+  files: SourceFiles,
+  toneFiles: string[],
+): string[] {
   const entries = Object.entries(files);
   const definedIds = new Set([
     ...entries.flatMap(([file, text]) => getDefinedResources(file, text)),
@@ -34,7 +39,9 @@ export function checkResources(files: SourceFiles, toneFiles: string[]): string[
 
 export function checkToneMapping(files: SourceFiles): string[] {
   const sources = Object.values(files);
-  return TONES.map(({ id, file }) => `"${id}" to R.raw.${path.parse(file).name}`)
+  return TONES.map(
+    ({ id, file }) => `"${id}" to R.raw.${path.parse(file).name}`,
+  )
     .filter((entry) => !sources.some((source) => source.includes(entry)))
     .map((entry) => `TONE_RESOURCES has no entry ${entry}`);
 }
@@ -44,6 +51,8 @@ export function checkXmlSyntax(files: SourceFiles): string[] {
     .filter(([file]) => file.endsWith(".xml"))
     .flatMap(([file, text]) => {
       const result = XMLValidator.validate(text);
-      return result === true ? [] : `${file}:${result.err.line} ${result.err.msg}`;
+      return result === true
+        ? []
+        : `${file}:${result.err.line} ${result.err.msg}`;
     });
 }

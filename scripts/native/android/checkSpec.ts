@@ -1,6 +1,9 @@
 import { findMatches, type SourceFiles } from "./sourceFiles";
 
-const KOTLIN_TYPES: Record<string, string> = { boolean: "Boolean", double: "Double" };
+const KOTLIN_TYPES: Record<string, string> = {
+  boolean: "Boolean",
+  double: "Double",
+};
 
 /** Returns the signature of each abstract Java method, in Kotlin's notation. */
 function getSpecSignatures(javaSource: string): string[] {
@@ -16,7 +19,8 @@ function getSpecSignatures(javaSource: string): string[] {
 
 function getOverrideSignatures(kotlinSource: string): string[] {
   return findMatches(kotlinSource, /^\s*override fun (\w+)\(([^)]*)\)/gm).map(
-    ([name, parameters]) => `${name}(${findMatches(parameters, /: (\w+)/g).join(", ")})`,
+    ([name, parameters]) =>
+      `${name}(${findMatches(parameters, /: (\w+)/g).join(", ")})`,
   );
 }
 
@@ -25,7 +29,9 @@ export function checkSpec(javaSource: string, files: SourceFiles): string[] {
   const [[packageName]] = findMatches(javaSource, /^package ([\w.]+);/gm);
   const [[className]] = findMatches(javaSource, /abstract class (\w+)/g);
   const subclassPattern = new RegExp(`:\\s+${className}\\(`);
-  const file = Object.keys(files).find((name) => subclassPattern.test(files[name]));
+  const file = Object.keys(files).find((name) =>
+    subclassPattern.test(files[name]),
+  );
   if (file === undefined) {
     return [`no Kotlin class extends ${className}`];
   }

@@ -37,7 +37,10 @@ function createThrottle<Value>(
 }
 
 /** The ring service plays and ramps the tone itself; setVolume can only lower it. */
-export function createAndroidPlayer(alarmClock: Spec, clock: Clock): AlarmPlayer {
+export function createAndroidPlayer(
+  alarmClock: Spec,
+  clock: Clock,
+): AlarmPlayer {
   const volume = createThrottle<number>(
     clock,
     (value) => alarmClock.limitVolume(value),

@@ -1,4 +1,7 @@
-import { createStillSamples, createWalkSamples } from "../../../../dev/motion/syntheticSamples";
+import {
+  createStillSamples,
+  createWalkSamples,
+} from "../../../../dev/motion/syntheticSamples";
 import { DEFAULT_DRAFT } from "../../../../src/models/Alarm";
 import { createScheduledAlarm, FIRST_RING_TIME } from "../schedulerFixtures";
 import { createAndroidRuntime } from "./androidRuntime";
@@ -7,7 +10,8 @@ const SECOND_RING_MS = Date.parse("2027-01-12T06:00:00Z");
 
 let android, commands;
 
-const getSessionStates = () => android.getStoredSessions().map(({ state }) => state);
+const getSessionStates = () =>
+  android.getStoredSessions().map(({ state }) => state);
 
 test("start-up with 1,000 alarms and a pending ring makes at most 6 native scheduler calls", async () => {
   android = await createAndroidRuntime(
@@ -69,7 +73,9 @@ describe("a running app", () => {
     await android.advanceTo("2027-01-11T05:59:00Z");
     await commands.startTestRing({ ...DEFAULT_DRAFT, toneId: "arcade" });
     await android.advanceTo(FIRST_RING_TIME);
-    expect(android.nativeModule.playTone).toHaveBeenLastCalledWith("first-light");
+    expect(android.nativeModule.playTone).toHaveBeenLastCalledWith(
+      "first-light",
+    );
   });
 
   test("moves the next trigger by a day after Skip once", async () => {

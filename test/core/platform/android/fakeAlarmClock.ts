@@ -24,7 +24,9 @@ export function createFakeAlarmClock(clock) {
     upsertTriggers: jest.fn((json) =>
       system.replaceTriggers([...system.getTriggers(), ...JSON.parse(json)]),
     ),
-    replaceTriggers: jest.fn((json) => system.replaceTriggers(JSON.parse(json))),
+    replaceTriggers: jest.fn((json) =>
+      system.replaceTriggers(JSON.parse(json)),
+    ),
     cancelTriggers: jest.fn(system.cancel),
     getRings: jest.fn(async () => JSON.stringify(await system.getRings())),
     extendRings: jest.fn((json) => system.extendRings(JSON.parse(json))),

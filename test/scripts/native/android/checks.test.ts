@@ -1,6 +1,10 @@
 import { checkAutolinking } from "../../../../scripts/native/android/checkAutolinking";
 import { checkManifest } from "../../../../scripts/native/android/checkManifest";
-import { checkResources, checkToneMapping, checkXmlSyntax } from "../../../../scripts/native/android/checkResources";
+import {
+  checkResources,
+  checkToneMapping,
+  checkXmlSyntax,
+} from "../../../../scripts/native/android/checkResources";
 import { checkSpec } from "../../../../scripts/native/android/checkSpec";
 import { readSourceFiles } from "../../../../scripts/native/android/sourceFiles";
 
@@ -39,12 +43,15 @@ test.each([
   expect(problems).toEqual([expect.stringContaining(message)]);
 });
 
-test.each(["app_name", "ring_text"])("checkResources reports the missing string %s", (name) => {
-  const changedFiles = replaceText("res/values/strings.xml", name, "renamed");
-  expect(checkResources(changedFiles, [])).toContainEqual(
-    expect.stringContaining(`missing resource string/${name}`),
-  );
-});
+test.each(["app_name", "ring_text"])(
+  "checkResources reports the missing string %s",
+  (name) => {
+    const changedFiles = replaceText("res/values/strings.xml", name, "renamed");
+    expect(checkResources(changedFiles, [])).toContainEqual(
+      expect.stringContaining(`missing resource string/${name}`),
+    );
+  },
+);
 
 test("checkResources reports a missing tone file", () => {
   const source = "listOf(R.raw.arcade, R.raw.music_box)";
@@ -66,12 +73,16 @@ test("checkXmlSyntax reports an unclosed element", () => {
 });
 
 test("checkAutolinking reports a required package that is not linked", () => {
-  expect(checkAutolinking({})).toContain("react-native-sensors is not autolinked");
+  expect(checkAutolinking({})).toContain(
+    "react-native-sensors is not autolinked",
+  );
 });
 
 test("checkAutolinking reports a package that requests INTERNET", () => {
   const android = { sourceDir: "node_modules/react-native-notify-kit/android" };
-  expect(checkAutolinking({ library: { platforms: { android } } })).toContainEqual(
+  expect(
+    checkAutolinking({ library: { platforms: { android } } }),
+  ).toContainEqual(
     expect.stringContaining("library has android.permission.INTERNET"),
   );
 });
