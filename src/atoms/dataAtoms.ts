@@ -12,7 +12,7 @@ import { zonedTimeAtom } from "./timeAtoms";
 
 export type AtomStore = ReturnType<typeof createStore>;
 
-export interface NextAlarm {
+interface NextAlarm {
   alarm: Alarm;
   occurrence: Occurrence;
 }
