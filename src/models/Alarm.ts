@@ -76,6 +76,11 @@ export const AlarmSchema = v.object({
 
 export type Alarm = v.InferOutput<typeof AlarmSchema>;
 
+/** Returns Infinity while the alarm is not scheduled. */
+export function getDueAfterMs({ dueAfter }: Alarm): number {
+  return dueAfter === null ? Infinity : Date.parse(dueAfter);
+}
+
 /** The fields that the user edits. */
 export type AlarmDraft = v.InferOutput<typeof AlarmDraftSchema>;
 

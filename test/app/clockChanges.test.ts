@@ -102,3 +102,12 @@ test("a restart does not move a passed one-time alarm to tomorrow", async () => 
   expect(phone.readAtom(nextAlarmAtom)).toBeNull();
   expect(phone.scheduler.getTriggers()).toEqual([]);
 });
+
+test("an alarm saved under a future clock rings after the clock is corrected while the app is closed", async () => {
+  const phone = await startScheduledPhone(DAILY, { now: "2030-01-01T12:00Z" });
+  phone.terminateApp();
+  await phone.setTime(getTimestamp("Sun 23:50"));
+  await phone.advanceTo(getTimestamp("Mon 07:00"));
+  await phone.launchApp();
+  expect(phone.getSessions()).toMatchObject([{ state: "ringing" }]);
+});

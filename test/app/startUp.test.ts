@@ -90,3 +90,23 @@ test("an idle app has no side effects", async () => {
   await phone.runTimers(180_000);
   expect(phone.sideEffects).toEqual([]);
 });
+
+test("start-up writes nothing after a permission grant during a one-time alarm's ring", async () => {
+  const phone = await startRingingPhone();
+  await phone.advanceTo(getTimestamp("Mon 07:01"));
+  await phone.setPermissions({ notifications: "denied" });
+  await phone.setPermissions({ notifications: "granted" });
+  phone.store.writtenKeys = [];
+  await phone.launchApp();
+  expect(phone.store.writtenKeys).toEqual([]);
+});
+
+test("a ring that could not be finished gets no second session after its first is evicted", async () => {
+  const phone = await startRingingPhone({ repeatDays: EVERY_DAY });
+  phone.failingSchedulerMethods = ["finishRings"];
+  await phone.advanceTo(getTimestamp("Tue 08:00"));
+  const expectedSessions = phone.getSessions().slice(1);
+  phone.store.texts.set("sessions", JSON.stringify(expectedSessions));
+  await phone.launchApp();
+  expect(phone.getSessions()).toEqual(expectedSessions);
+});

@@ -3,6 +3,7 @@ import { getExpiryMs, getRingId, type Ring } from "../../core/scheduling/ring";
 import { mergeSessions } from "../../core/session/history";
 import {
   collectOverdueRings,
+  excludeSupersededRings,
   removeFutureMisses,
 } from "../../core/session/overdue";
 import { consumeRings } from "../../core/session/reconcile";
@@ -63,9 +64,14 @@ export async function synchronizeState(context: CommandContext): Promise<void> {
 function reconcileData(
   { services, hasUnreadableRecords }: CommandContext,
   previous: StoredData,
-  deliveredRings: Ring[],
+  unfinishedRings: Ring[],
   time: ZonedTime,
 ): StoredData {
+  const deliveredRings = excludeSupersededRings(
+    unfinishedRings,
+    previous.alarms,
+    time.nowMs,
+  );
   const applyRings = (data: StoredData, rings: Ring[]): StoredData =>
     consumeRings(data, rings, time.nowMs, hasUnreadableRecords);
   try {

@@ -1,4 +1,4 @@
-import type { Alarm } from "../../models/Alarm";
+import { type Alarm, getDueAfterMs } from "../../models/Alarm";
 import { isSnoozed, type RingSession } from "../../models/RingSession";
 import { getSnoozeDurationMs, getSnoozeEndMs } from "../session/snooze";
 import { isOneTime, type TimeOfDay } from "../time/occurrence";
@@ -65,7 +65,7 @@ export function getAlarmTriggerIds(alarm: Alarm): string[] {
 }
 
 export function getAlarmTriggers(alarm: Alarm): AlarmTrigger[] {
-  const dueAfterMs = Date.parse(alarm.dueAfter ?? "");
+  const dueAfterMs = getDueAfterMs(alarm);
   return getTriggerDays(alarm).map((day) => ({
     id: getTriggerId(alarm, day),
     alarmId: alarm.id,

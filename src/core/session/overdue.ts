@@ -1,7 +1,11 @@
-import type { Alarm } from "../../models/Alarm";
+import { type Alarm, getDueAfterMs } from "../../models/Alarm";
 import type { StoredData } from "../../models/StoredData";
 import { mapChanged } from "../mapChanged";
-import { getOverdueStartMs } from "../scheduling/ring";
+import {
+  getOverdueStartMs,
+  type Ring,
+  RING_TIMEOUT_MS,
+} from "../scheduling/ring";
 import { createFirstRing } from "../scheduling/triggerRings";
 import {
   parseOccurrenceKey,
@@ -22,7 +26,7 @@ function getLatestOccurrence(alarm: Alarm, time: ZonedTime): Occurrence | null {
     return null;
   }
   // A one-time alarm was ahead when it was scheduled, even if a zone change has moved it before dueAfter.
-  const dueAfterMs = isOneTime(alarm) ? -Infinity : Date.parse(alarm.dueAfter);
+  const dueAfterMs = isOneTime(alarm) ? -Infinity : getDueAfterMs(alarm);
   return getDueOccurrence(
     { ...alarm, lastOccurrenceKey: null },
     dueAfterMs,
@@ -50,10 +54,27 @@ export function collectOverdueRings(
         isTooLate: startedAtMs < time.nowMs,
       });
     }
-    const dueAfter = toTimestamp(occurrence.atMs);
-    return dueAfter === alarm.dueAfter ? alarm : { ...alarm, dueAfter };
+    return occurrence.atMs > getDueAfterMs(alarm)
+      ? { ...alarm, dueAfter: toTimestamp(occurrence.atMs) }
+      : alarm;
   });
   return { alarms, rings };
+}
+
+/**
+ * Omits each ring that expired before its alarm's dueAfter. The scheduler reports
+ * such a ring again if finishRings failed, possibly after its session was evicted.
+ */
+export function excludeSupersededRings(
+  rings: Ring[],
+  alarms: Alarm[],
+  nowMs: number,
+): Ring[] {
+  return rings.filter(({ alarmId, startedAtMs }) => {
+    const alarm = alarms.find(({ id }) => id === alarmId);
+    const dueAfterMs = alarm ? getDueAfterMs(alarm) : Infinity;
+    return dueAfterMs < startedAtMs + RING_TIMEOUT_MS || dueAfterMs > nowMs;
+  });
 }
 
 /**
