@@ -24,6 +24,7 @@ interface StepperProps {
   range: IntegerRange;
   value: number;
   error: string | undefined;
+  onFocus?: () => void;
   /** Receives typed values too, which may be out of range or NaN. */
   onChange: (value: number) => void;
 }
@@ -37,6 +38,7 @@ export function Stepper({
   range,
   value,
   error,
+  onFocus,
   onChange,
 }: StepperProps): ReactNode {
   const { t } = useTranslation();
@@ -68,12 +70,14 @@ export function Stepper({
         canWrap
       >
         <View style={styles.controls}>
-          <RepeatButton
-            icon="minus"
-            aria-label={t("common.decrease", { name: title })}
-            disabled={value <= range.min}
-            onPress={() => adjustValue(-1)}
-          />
+          <View style={styles.aboveInput}>
+            <RepeatButton
+              icon="minus"
+              aria-label={t("common.decrease", { name: title })}
+              disabled={value <= range.min}
+              onPress={() => adjustValue(-1)}
+            />
+          </View>
           <View style={styles.value}>
             <Text aria-hidden size="subtitle" weight="medium">
               {prefix}
@@ -98,6 +102,7 @@ export function Stepper({
                   selectTextOnFocus
                   isInvalid={error !== undefined}
                   value={text}
+                  onFocus={onFocus}
                   onChangeText={(newText) => {
                     setTypedText(newText);
                     onChange(parseDigits(newText));
@@ -110,12 +115,14 @@ export function Stepper({
               {suffix}
             </Text>
           </View>
-          <RepeatButton
-            icon="plus"
-            aria-label={t("common.increase", { name: title })}
-            disabled={value >= range.max}
-            onPress={() => adjustValue(1)}
-          />
+          <View style={styles.aboveInput}>
+            <RepeatButton
+              icon="plus"
+              aria-label={t("common.increase", { name: title })}
+              disabled={value >= range.max}
+              onPress={() => adjustValue(1)}
+            />
+          </View>
         </View>
       </Row>
       <FieldError message={error} />
@@ -133,6 +140,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   number: { zIndex: 1, minHeight: TOUCH_TARGET_DP, justifyContent: "center" },
+  // The input is wider than its text, and must not take touches from the buttons.
+  aboveInput: { zIndex: 2 },
   invisible: { opacity: 0 },
   inputArea: {
     position: "absolute",
