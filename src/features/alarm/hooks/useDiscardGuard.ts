@@ -1,4 +1,4 @@
-import { useIsFocused, usePreventRemove } from "@react-navigation/native";
+import { useNavigationState, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import { useAppNavigation } from "../../../hooks/useAppNavigation";
@@ -16,7 +16,10 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   const [status, setStatus] = useState<"editing" | "confirming" | "closing">(
     "editing",
   );
-  const isFocused = useIsFocused();
+  // The Tone Picker closes with the Editor. The Ringing screen has to end first.
+  const canClose = useNavigationState(({ routes, index }) =>
+    ["Editor", "TonePicker"].includes(routes[index].name),
+  );
 
   usePreventRemove(isDirty && status !== "closing", () =>
     setStatus("confirming"),
@@ -24,10 +27,10 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
 
   // In an effect, so that the guard above is lifted first.
   useEffect(() => {
-    if (status === "closing" && isFocused) {
-      navigation.goBack();
+    if (status === "closing" && canClose) {
+      navigation.popToTop();
     }
-  }, [isFocused, navigation, status]);
+  }, [canClose, navigation, status]);
 
   return {
     isConfirming: status === "confirming",
