@@ -49,7 +49,7 @@ const STARS: Star[] = [
 
 interface SunriseSceneProps {
   groundHeight: number;
-  /** Shrinks the sun and hills on a short screen. */
+  /** Applies to the sun and the hills. */
   scale: number;
   isComplete: boolean;
 }

@@ -21,8 +21,8 @@ import { RingingHeader } from "../components/RingingHeader";
 import { RingingHint } from "../components/RingingHint";
 import { StepProgress } from "../components/StepProgress";
 import { SUN_END_TOP_DP, SunriseScene } from "../components/SunriseScene";
+import { useSceneScale } from "../hooks/useSceneScale";
 
-const COMPACT_SCENE_SCALE = 0.55;
 const MIN_CONTROLS_HEIGHT_DP = 56;
 
 // The count and the hint must be visible together, because a walking user does not scroll.
@@ -50,8 +50,7 @@ function RingingLayout(): ReactNode {
   const completedSession = useAtomValue(completedSessionAtom);
   const [controlsHeight, setControlsHeight] = useState(MIN_CONTROLS_HEIGHT_DP);
 
-  // The hold button needs the height that a full-size sun would take.
-  const sceneScale = isShort || isHoldFallback ? COMPACT_SCENE_SCALE : 1;
+  const sceneScale = useSceneScale();
   const bottomMargin = Math.max(insets.bottom + SPACING.md, SPACING.lg);
 
   return (

@@ -51,7 +51,7 @@ export function SensitivitySlider({
           thumbSize={22}
           thumbTintColor={colors.primary}
           minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.outline}
+          maximumTrackTintColor={colors.inactiveTrack}
           style={styles.slider}
         />
       </View>

@@ -12,6 +12,9 @@ import { TextField } from "../../../../ui/TextField";
 import { SPACING } from "../../../../ui/tokens";
 import type { DraftFormProps } from "../../hooks/useAlarmDraft";
 
+/** Leaves most of the line to the caption. */
+const MAX_COUNTER_FONT_SCALE = 1.4;
+
 export function LabelCard({
   draft,
   errors,
@@ -37,12 +40,13 @@ export function LabelCard({
               aria-hidden
               size="caption"
               color="onSurfaceVariant"
-              style={styles.caption}
+              style={styles.field}
             >
               {t("editor.label")}
             </Text>
             <Text
               size="caption"
+              maxFontSizeMultiplier={MAX_COUNTER_FONT_SCALE}
               color={isInvalid ? "error" : "onSurfaceVariant"}
             >{`${getLabelLength(draft.label)}/${MAX_LABEL_LENGTH}`}</Text>
           </View>
@@ -76,11 +80,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   field: { flex: 1 },
-  captions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: SPACING.sm,
-    justifyContent: "flex-end",
-  },
-  caption: { flexGrow: 1, flexShrink: 1 },
+  captions: { flexDirection: "row", gap: SPACING.sm },
 });

@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
+    marginLeft: SPACING.lg,
   },
   toneName: { flexShrink: 1, textAlign: "right" },
 });

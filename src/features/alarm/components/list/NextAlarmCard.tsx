@@ -29,8 +29,8 @@ import type { AlarmActions } from "../../hooks/useAlarmActions";
 import { SkipButton } from "../SkipButton";
 
 const STARS: Star[] = [
-  [76, 6, 0.8],
-  [93, 12, 1.4],
+  [76, 5, 0.8],
+  [88, 6, 1.4],
   [97, 30, 1],
   [95, 48, 0.8],
 ];
