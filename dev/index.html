@@ -8,7 +8,9 @@
     <link rel="icon" href="data:," />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+<p class="loading">Starting Sunstep. The first start takes a moment.</p>
+</div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

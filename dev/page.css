@@ -30,6 +30,12 @@ body {
   background: light-dark(#e9e6f0, #09081a);
 }
 
+.loading {
+  margin: 45dvh 24px 0;
+  font: 16px Outfit-Regular;
+  text-align: center;
+}
+
 /* react-native-web appends each Modal to <body>. The transform confines it to the phone. */
 .phone,
 body > div:has([aria-modal]) {
@@ -50,6 +56,10 @@ body > div:has([aria-modal]) {
 
 .phone ::selection {
   background: light-dark(#5a53a84d, #ffb4544d);
+}
+[role]:focus-visible {
+  outline: 2px solid light-dark(#1c1a3a, #f3f1ff);
+  outline-offset: -2px;
 }
 [tabindex="-1"]:focus-visible {
   outline: none;

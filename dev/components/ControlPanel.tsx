@@ -47,9 +47,9 @@ export function ControlPanel({
           </p>
         )}
         <PhoneStatus />
+        <DataControls />
         <ClockControls />
         <PhoneControls />
-        <DataControls />
       </div>
     </aside>
   );

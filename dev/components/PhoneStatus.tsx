@@ -19,7 +19,7 @@ export function PhoneStatus(): ReactNode {
     Display: useAtomValue(isKeptAwakeAtom) ? "kept awake" : "may sleep",
   };
   return (
-    <section className="fields" aria-label="Phone status">
+    <section className="readings" aria-label="Phone status">
       {Object.entries(readings).map(([name, value]) => (
         <div key={name} className="reading">
           {name}

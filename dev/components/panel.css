@@ -117,6 +117,10 @@ aside {
   .fields {
     grid-template-columns: 1fr 1fr;
   }
+  .readings {
+    grid-template-columns: minmax(0, 1fr) 56px 50px 80px;
+    align-items: start;
+  }
   .clock-form {
     display: grid;
     grid-template-columns: minmax(0, 1fr) 96px;
