@@ -36,8 +36,11 @@ export function createWalkMonitor(
   let lastMovementMs = -Infinity;
 
   const pipeline = createMotionPipeline(sensitivity, {
-    onStepCandidate: () =>
-      state.set(stepCandidateCountAtom, (count) => count + 1),
+    onStepCandidate() {
+      // Vibration then pauses for longer than a rhythm survives, so its own pulses cannot add up to steps.
+      lastMovementMs = clock.getMonotonicMs();
+      state.set(stepCandidateCountAtom, (count) => count + 1);
+    },
     onStep() {
       lastStepMs = clock.getMonotonicMs();
       uncountedMovementMs = 0;

@@ -11,6 +11,8 @@ import {
 // Fixed, so that a higher stepSensitivity cannot cause a penalty.
 const MIN_PEAK_HEIGHT_G = getStepThresholdG(BASE_SENSITIVITY);
 const MIN_PEAK_PROMINENCE_G = 0.4;
+// A 500 ms vibration pulse then has at most 6 peaks, whatever frequency it aliases to.
+const MIN_PEAK_INTERVAL_MS = 100;
 const WALKING_ATTENUATION = 0.6;
 
 type ShakeDetector = (
@@ -60,7 +62,13 @@ export function createShakeDetector(): ShakeDetector {
 
   return (timeMs, magnitudeG, thresholdG) => {
     const isAboveThreshold = applyMedian(magnitudeG) > thresholdG;
-    if (!detectPeak(magnitudeG)) return isAboveThreshold;
+    const intervalMs = timeMs - (peakTimesMs.at(-1) ?? -Infinity);
+    if (
+      !detectPeak(magnitudeG) ||
+      Math.round(intervalMs) < MIN_PEAK_INTERVAL_MS
+    ) {
+      return isAboveThreshold;
+    }
     peakTimesMs = [...peakTimesMs, timeMs].filter(
       (peakTimeMs) => timeMs - peakTimeMs < SHAKE_WINDOW_MS,
     );
