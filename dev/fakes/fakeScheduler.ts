@@ -5,6 +5,7 @@ import {
   RING_TIMEOUT_MS,
 } from "../../src/core/scheduling/ring";
 import {
+  advanceTrigger,
   getDueRing,
   getNextRing,
 } from "../../src/core/scheduling/triggerRings";
@@ -69,18 +70,11 @@ export function createFakeScheduler(clock: Clock): FakeScheduler {
       ring !== null &&
       time.nowMs - ring.startedAtMs < RING_TIMEOUT_MS &&
       getNotificationStatus(scheduler.permissions) === "granted";
-    if (trigger.kind !== "snooze") {
-      const lastOccurrenceKey = canRing
-        ? ring.occurrenceKey
-        : trigger.lastOccurrenceKey;
-      upsertTriggers([
-        { ...trigger, dueAfterMs: time.nowMs, lastOccurrenceKey },
-      ]);
-    } else if (ring) {
-      triggers.delete(trigger.id);
+    const nextTrigger = advanceTrigger(trigger, ring, time.nowMs);
+    if (nextTrigger) {
+      upsertTriggers([nextTrigger]);
     } else {
-      const atMs = Math.min(trigger.atMs, time.nowMs + trigger.durationMs);
-      upsertTriggers([{ ...trigger, atMs }]);
+      triggers.delete(trigger.id);
     }
     return canRing ? [{ ...ring, startedAtMs: time.nowMs }] : [];
   }

@@ -1,4 +1,5 @@
 import { nextAlarmAtom } from "../../src/atoms/dataAtoms";
+import { DEFAULT_DRAFT } from "../../src/models/Alarm";
 import { buildAlarm, EVERY_DAY } from "../fakes/builders";
 import { startFakePhone } from "../fakes/fakePhone";
 import {
@@ -111,4 +112,12 @@ describe("a flight west", () => {
     await phone.advanceTo("2027-01-11T07:00:00-05:00");
     expect(phone.getSessions()).toMatchObject([{ state: "ringing" }]);
   });
+});
+
+test("a one-time alarm fires in a closed app when a zone change moves it before its save", async () => {
+  const phone = await startFakePhone({ now: getTimestamp("Mon 06:30") });
+  await phone.commands.saveAlarm("once", DEFAULT_DRAFT);
+  phone.terminateApp();
+  await phone.setTimeZone("Europe/Helsinki");
+  expect(phone.firedRings).toHaveLength(1);
 });

@@ -70,7 +70,7 @@ export interface MotionSource {
   ): Unsubscribe;
 }
 
-export interface KeepAwake {
+interface KeepAwake {
   activate(): void;
   deactivate(): void;
 }

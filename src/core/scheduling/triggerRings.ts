@@ -5,7 +5,7 @@ import {
   type Occurrence,
   type Schedule,
 } from "../time/occurrence";
-import type { Ring } from "./ring";
+import { type Ring, RING_TIMEOUT_MS } from "./ring";
 import type { AlarmTrigger, SnoozeTrigger, Trigger } from "./triggers";
 
 function getTriggerSchedule(trigger: AlarmTrigger): Schedule {
@@ -51,4 +51,28 @@ export function getDueRing(trigger: Trigger, time: ZonedTime): Ring | null {
     time,
   );
   return occurrence && createFirstRing(trigger.alarmId, occurrence);
+}
+
+/**
+ * Returns the trigger without `dueRing`, its getDueRing result, or null for a snooze
+ * that is over. It also clamps instants that a backward clock change left in the future.
+ */
+export function advanceTrigger(
+  trigger: Trigger,
+  dueRing: Ring | null,
+  nowMs: number,
+): Trigger | null {
+  if (trigger.kind === "snooze") {
+    const atMs = Math.min(trigger.atMs, nowMs + trigger.durationMs);
+    return dueRing ? null : { ...trigger, atMs };
+  }
+  if (!dueRing && trigger.dueAfterMs <= nowMs) {
+    return trigger;
+  }
+  // An occurrence that was too late to ring can still ring once a wrong clock is corrected.
+  const hasRung = dueRing && nowMs - dueRing.startedAtMs < RING_TIMEOUT_MS;
+  const lastOccurrenceKey = hasRung
+    ? dueRing.occurrenceKey
+    : trigger.lastOccurrenceKey;
+  return { ...trigger, dueAfterMs: nowMs, lastOccurrenceKey };
 }

@@ -64,8 +64,16 @@ export function getAlarmTriggerIds(alarm: Alarm): string[] {
   return getTriggerDays(alarm).map((day) => getTriggerId(alarm, day));
 }
 
+/**
+ * Returns the instant after which an occurrence can be overdue. A one-time alarm was
+ * ahead when it was scheduled, so it counts even if a zone change moves it before dueAfter.
+ */
+export function getOverdueLimitMs(alarm: Alarm): number {
+  return isOneTime(alarm) ? 0 : getDueAfterMs(alarm);
+}
+
 export function getAlarmTriggers(alarm: Alarm): AlarmTrigger[] {
-  const dueAfterMs = getDueAfterMs(alarm);
+  const dueAfterMs = getOverdueLimitMs(alarm);
   return getTriggerDays(alarm).map((day) => ({
     id: getTriggerId(alarm, day),
     alarmId: alarm.id,

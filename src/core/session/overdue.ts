@@ -7,17 +7,14 @@ import {
   RING_TIMEOUT_MS,
 } from "../scheduling/ring";
 import { createFirstRing } from "../scheduling/triggerRings";
+import { getOverdueLimitMs } from "../scheduling/triggers";
 import {
   parseOccurrenceKey,
   toInstantMs,
   toTimestamp,
   type ZonedTime,
 } from "../time/localTime";
-import {
-  getDueOccurrence,
-  isOneTime,
-  type Occurrence,
-} from "../time/occurrence";
+import { getDueOccurrence, type Occurrence } from "../time/occurrence";
 import type { DueRing } from "./reconcile";
 
 /** Includes an occurrence that has rung, because it supersedes the earlier ones. */
@@ -25,11 +22,9 @@ function getLatestOccurrence(alarm: Alarm, time: ZonedTime): Occurrence | null {
   if (!alarm.enabled || alarm.dueAfter === null) {
     return null;
   }
-  // A one-time alarm was ahead when it was scheduled, even if a zone change has moved it before dueAfter.
-  const dueAfterMs = isOneTime(alarm) ? -Infinity : getDueAfterMs(alarm);
   return getDueOccurrence(
     { ...alarm, lastOccurrenceKey: null },
-    dueAfterMs,
+    getOverdueLimitMs(alarm),
     time,
   );
 }

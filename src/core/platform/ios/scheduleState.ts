@@ -3,7 +3,7 @@ import {
   getRingId,
   RING_TIMEOUT_MS,
 } from "../../scheduling/ring";
-import { getDueRing } from "../../scheduling/triggerRings";
+import { advanceTrigger, getDueRing } from "../../scheduling/triggerRings";
 import type { Trigger } from "../../scheduling/triggers";
 import type { ZonedTime } from "../../time/localTime";
 
@@ -31,21 +31,13 @@ export function upsertRings(state: ScheduleState, rings: ActiveRing[]): void {
 export function advanceState(state: ScheduleState, time: ZonedTime): void {
   for (const trigger of state.triggers.values()) {
     const ring = getDueRing(trigger, time);
-    if (!ring) {
-      continue;
-    }
-    if (trigger.kind === "snooze") {
-      state.triggers.delete(trigger.id);
+    const nextTrigger = advanceTrigger(trigger, ring, time.nowMs);
+    if (nextTrigger) {
+      upsertTriggers(state, [nextTrigger]);
     } else {
-      upsertTriggers(state, [
-        {
-          ...trigger,
-          lastOccurrenceKey: ring.occurrenceKey,
-          dueAfterMs: ring.startedAtMs,
-        },
-      ]);
+      state.triggers.delete(trigger.id);
     }
-    if (!state.rings.has(getRingId(ring))) {
+    if (ring && !state.rings.has(getRingId(ring))) {
       const { label, toneId, vibrate } = trigger;
       const expiresAtMs = ring.startedAtMs + RING_TIMEOUT_MS;
       upsertRings(state, [{ ...ring, label, toneId, vibrate, expiresAtMs }]);

@@ -31,9 +31,8 @@ async function startNextRings(scenario) {
 /** Returns the ids on a phone that has these alarms and sessions, and on which nothing has rung. */
 async function getExpectedIds({ phone, alarmKitMode, time }, alarms, sessions) {
   const nowMs = phone.clock.getNowMs();
-  const triggers = getAllTriggers(
-    alarms.map((alarm) => ({ ...alarm, dueAfter: toTimestamp(nowMs) })),
-    sessions,
+  const triggers = getAllTriggers(alarms, sessions).map((trigger) =>
+    trigger.kind === "snooze" ? trigger : { ...trigger, dueAfterMs: nowMs },
   );
   const reference = await createScheduledPhone(alarmKitMode, triggers, {
     ...time,
