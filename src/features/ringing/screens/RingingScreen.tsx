@@ -26,7 +26,7 @@ import { useSceneScale } from "../hooks/useSceneScale";
 const MIN_CONTROLS_HEIGHT_DP = 56;
 
 // The count and the hint must be visible together, because a walking user does not scroll.
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE = 1.35;
 const SHORT_SCREEN_MAX_FONT_SCALE = 1.25;
 
 export function RingingScreen(): ReactNode {
