@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingHorizontal: SPACING.card,
     paddingTop: SPACING.lg,
-    paddingBottom: SPACING.xl,
+    paddingBottom: SPACING.xl + SPACING.xs,
   },
   action: { minHeight: 32, marginTop: SPACING.xs, alignItems: "flex-start" },
 });
