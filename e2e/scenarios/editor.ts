@@ -25,7 +25,6 @@ export const EDITOR_SCENARIOS: Scenario[] = [
   },
   createEditorScenario({
     name: "editor",
-    seed: { alarms: [{ ...EXAM_ALARM, stepGoal: 50 }] },
     expectedText: "Edit alarm",
     capturesAllPages: true,
   }),

@@ -10,10 +10,10 @@ const SCREENS = [
   ["dark", "ringing-penalty"],
   ["dark", "ringing-dismissed"],
 ];
-const WIDTH_PX = 468;
-const HEIGHT_PX = 1013;
-const GAP_PX = 28;
-const CORNER_RADIUS_PX = 48;
+const WIDTH_PX = 390;
+const HEIGHT_PX = 844;
+const GAP_PX = 24;
+const CORNER_RADIUS_PX = 40;
 
 function drawOutline(attributes: string): Buffer {
   return Buffer.from(
@@ -49,6 +49,6 @@ test("compose the README strip", async () => {
         top: 0,
       })),
     )
-    .png({ compressionLevel: 9, adaptiveFiltering: true })
+    .png({ compressionLevel: 9 })
     .toFile(`${OUTPUT_DIRECTORY}/screens.png`);
 });
