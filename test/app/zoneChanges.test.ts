@@ -1,6 +1,7 @@
 import { nextAlarmAtom } from "../../src/atoms/dataAtoms";
 import { DEFAULT_DRAFT } from "../../src/models/Alarm";
 import { buildAlarm, EVERY_DAY } from "../fakes/builders";
+import { HOUR_MS } from "../fakes/durations";
 import { startFakePhone } from "../fakes/fakePhone";
 import {
   getTimestamp,
@@ -16,7 +17,7 @@ describe("in Berlin at 23:00 before daylight saving starts", () => {
   test("an 08:30 alarm is 8 h 30 min away, at 06:30Z", async () => {
     const phone = await startScheduledPhone({ hour: 8, minute: 30 }, options);
     const { atMs } = phone.readAtom(nextAlarmAtom).occurrence;
-    expect((atMs - phone.clock.getNowMs()) / 3_600_000).toBe(8.5);
+    expect((atMs - phone.clock.getNowMs()) / HOUR_MS).toBe(8.5);
     expect(phone.getNextTriggerTime()).toBe("2027-03-28T06:30:00.000Z");
   });
 

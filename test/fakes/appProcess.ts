@@ -34,7 +34,7 @@ export function startAppProcess(services, beforeCall) {
       methods.map((method) => [
         method,
         async (...parameters) => {
-          beforeCall(method, parameters[0]);
+          beforeCall?.(method, parameters[0]);
           // A promise that never settles stops the caller, as termination does.
           return isRunning
             ? service[method](...parameters)
@@ -63,12 +63,12 @@ export function startAppProcess(services, beforeCall) {
     motion: { subscribe: trackSubscription(motion.subscribe) },
   });
 
-  function terminate() {
+  function terminateProcess() {
     isRunning = false;
     subscriptions.forEach((unsubscribe) => unsubscribe());
     services.player.stop();
     services.keepAwake.deactivate();
   }
 
-  return { ...runtime, terminate };
+  return { ...runtime, terminateProcess };
 }

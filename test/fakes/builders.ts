@@ -6,9 +6,14 @@ import {
 } from "../../src/models/Alarm";
 import type { RingSession } from "../../src/models/RingSession";
 import { INITIAL_SETTINGS, type Settings } from "../../src/models/Settings";
+import { START_TIME } from "./fakeClock";
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 export const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
+
+/** Monday 07:00 in Europe/Berlin, the first occurrence of buildAlarm(). */
+export const FIRST_RING_TIME = "2027-01-11T06:00:00.000Z";
+export const FIRST_RING_ID = "alarm-1@2027-01-11T07:00#0";
 
 const SAVED_AT = "2027-01-10T20:00:00.000Z";
 
@@ -33,12 +38,20 @@ export function buildAlarm(overrides: Partial<Alarm> = {}): Alarm {
   };
 }
 
-/** A session of buildAlarm() that rings since Monday 2027-01-11, 07:00 in Berlin. Its id and times follow firedAt. */
+/** A scheduled 07:00 alarm that repeats daily. */
+export function buildScheduledAlarm(overrides = {}) {
+  return buildAlarm({
+    repeatDays: EVERY_DAY,
+    dueAfter: START_TIME,
+    ...overrides,
+  });
+}
+
+/** A session of buildAlarm() that has rung since FIRST_RING_TIME. Its id and times follow firedAt. */
 export function buildSession(
   overrides: Partial<RingSession> = {},
 ): RingSession {
-  const { alarmId = "alarm-1", firedAt = "2027-01-11T06:00:00.000Z" } =
-    overrides;
+  const { alarmId = "alarm-1", firedAt = FIRST_RING_TIME } = overrides;
   const occurrenceKey = overrides.occurrenceKey ?? toBerlinKey(firedAt);
   const ring = {
     alarmId,
@@ -50,6 +63,16 @@ export function buildSession(
     ...createRingSession(ring, DEFAULT_DRAFT, INITIAL_SETTINGS),
     ...overrides,
   };
+}
+
+/** The session of FIRST_RING_ID, snoozed until 07:09. */
+export function buildSnoozedSession(overrides = {}) {
+  return buildSession({
+    state: "snoozed",
+    snoozesUsed: 1,
+    nextRingAt: "2027-01-11T06:09:00Z",
+    ...overrides,
+  });
 }
 
 export function buildSettings(overrides: Partial<Settings> = {}): Settings {

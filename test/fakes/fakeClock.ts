@@ -1,10 +1,10 @@
 import { createEmitter } from "../../dev/fakes/emitter";
 
+/** Sunday 23:48 in Europe/Berlin. */
+export const START_TIME = "2027-01-10T22:48:00Z";
+
 /** A Clock that moves only when a test moves it. */
-export function createFakeClock(
-  now = "2027-01-10T22:48:00Z",
-  timeZone = "Europe/Berlin",
-) {
+export function createFakeClock(now = START_TIME, timeZone = "Europe/Berlin") {
   let monotonicMs = 0;
   let offsetMs = Date.parse(now);
   let is24Hour = true;

@@ -51,12 +51,12 @@ export function createFakePhone(options?: FakeServicesOptions) {
 
     /** Starts a new process, after terminating the current one. */
     async launchApp() {
-      app?.terminate();
+      app?.terminateProcess();
       app = startAppProcess(services, beforeCall);
       await flushPromises();
     },
     terminateApp() {
-      app?.terminate();
+      app?.terminateProcess();
       app = null;
       phone.maxSideEffectCount = Infinity;
     },

@@ -6,7 +6,7 @@ import { createFakeMotion } from "./fakeMotion";
 import { createFakeStore } from "./fakeStore";
 
 export interface FakeServicesOptions {
-  /** An ISO 8601 instant. The default is Sunday 2027-01-10, 23:48 in Berlin. */
+  /** An ISO 8601 instant. The default is START_TIME. */
   now?: string;
   timeZone?: string;
   /** Replaces the default, in which everything is granted. */
@@ -56,7 +56,7 @@ function createFakeKeepAwake() {
   return keepAwake;
 }
 
-function createFakeLifecycle() {
+export function createFakeLifecycle() {
   const changeEmitter = createEmitter<boolean>();
   let isForeground = true;
   return {

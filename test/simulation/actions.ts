@@ -1,9 +1,10 @@
 import { findNextOccurrence } from "../core/time/occurrenceOracle";
 import { buildDraft } from "../fakes/builders";
+import { MINUTE_MS } from "../fakes/durations";
 import { flushPromises } from "../fakes/flushPromises";
 
 const addMinutes = (phone, minutes) =>
-  phone.clock.getNowMs() + minutes * 60_000;
+  phone.clock.getNowMs() + minutes * MINUTE_MS;
 
 /** Returns undefined if the process is terminated before the command ends. */
 async function awaitCommand(command) {

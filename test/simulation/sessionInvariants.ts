@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 
-import { HOUR_MS } from "../core/time/occurrenceOracle";
+import { HOUR_MS } from "../fakes/durations";
 import {
   getAllSessions,
   getOccurrenceId,

@@ -7,10 +7,10 @@ import {
 import { getAllTriggers } from "../../src/core/scheduling/triggers";
 import { getRingVolume } from "../../src/core/session/volume";
 import {
-  createRingingSession,
-  createScheduledAlarm,
-  createSnoozedSession,
-} from "../core/platform/schedulerFixtures";
+  buildScheduledAlarm,
+  buildSession,
+  buildSnoozedSession,
+} from "../fakes/builders";
 import nativeFormat from "./nativeFormat.json";
 import occurrenceVectors from "./occurrences.json";
 import volumeVectors from "./volume.json";
@@ -54,26 +54,26 @@ describe("the JSON that Kotlin parses", () => {
 
   test("equals the triggers of getAllTriggers", () => {
     const alarms = [
-      createScheduledAlarm({
+      buildScheduledAlarm({
         label,
         toneId,
         repeatDays: [1],
         skippedDate: "2027-01-18",
         lastOccurrenceKey: "2027-01-04T07:00",
       }),
-      createScheduledAlarm({
+      buildScheduledAlarm({
         label,
         toneId,
         repeatDays: [],
         onceDate: "2027-01-11",
       }),
     ];
-    const sessions = [{ ...createSnoozedSession(), label, toneId }];
+    const sessions = [{ ...buildSnoozedSession(), label, toneId }];
     expect(getAllTriggers(alarms, sessions)).toEqual(nativeFormat.triggers);
   });
 
   test("equals the ring of getActiveRing", () => {
-    const ring = getActiveRing(createRingingSession({ label, toneId }));
+    const ring = getActiveRing(buildSession({ label, toneId }));
     expect([ring]).toEqual(nativeFormat.rings);
   });
 });

@@ -5,8 +5,8 @@ import { getTimeZone, uses24HourClock } from "react-native-localize";
 import { deviceClock } from "../../../src/core/platform/deviceClock";
 import { deviceLifecycle } from "../../../src/core/platform/deviceLifecycle";
 import { deviceStore } from "../../../src/core/platform/deviceStore";
+import { HOUR_MS } from "../../fakes/durations";
 
-const HOUR_MS = 3_600_000;
 const handler = jest.fn();
 
 const shiftWallClock = (offsetMs) => jest.setSystemTime(Date.now() + offsetMs);

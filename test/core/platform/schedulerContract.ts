@@ -9,15 +9,14 @@ import {
   getNotificationStatus,
   type PermissionStatus,
 } from "../../../src/models/Permission";
-import { createFakeClock } from "../../fakes/fakeClock";
 import {
-  createRingingSession,
-  createScheduledAlarm,
-  createSnoozedSession,
+  buildScheduledAlarm,
+  buildSession,
+  buildSnoozedSession,
   FIRST_RING_ID,
   FIRST_RING_TIME,
-  START_TIME,
-} from "./schedulerFixtures";
+} from "../../fakes/builders";
+import { createFakeClock, START_TIME } from "../../fakes/fakeClock";
 
 /** A fake operating system. It starts with permission granted, and its user accepts every prompt. */
 interface SchedulerHarness {
@@ -29,7 +28,7 @@ interface SchedulerHarness {
 }
 
 const SNOOZE_RING_ID = "alarm-1@2027-01-11T07:00#1";
-const alarm = createScheduledAlarm();
+const alarm = buildScheduledAlarm();
 const triggers = getAllTriggers([alarm], []);
 
 /** Declares the tests that every AlarmScheduler must pass. */
@@ -102,7 +101,7 @@ export function describeSchedulerContract(
       });
 
       test("reports a ring for each of two alarms at 07:00", async () => {
-        await scheduler.schedule(createScheduledAlarm({ id: "alarm-2" }));
+        await scheduler.schedule(buildScheduledAlarm({ id: "alarm-2" }));
         expect(await getRingIdsAt(FIRST_RING_TIME)).toEqual([
           FIRST_RING_ID,
           "alarm-2@2027-01-11T07:00#0",
@@ -123,7 +122,7 @@ export function describeSchedulerContract(
         ["cancel", triggers.map(({ id }) => id)],
         ["replaceTriggers", []],
         ["finishRings", ["unknown-id"]],
-        ["extendRings", [getActiveRing(createRingingSession())]],
+        ["extendRings", [getActiveRing(buildSession())]],
       ])("keeps one started ring after %s", async (method, argument) => {
         await getRingIdsAt(FIRST_RING_TIME);
         await scheduler[method](argument);
@@ -153,7 +152,7 @@ export function describeSchedulerContract(
       ["2027-01-12T06:00:00Z", []],
     ])("a one-time alarm has at %s the rings %j", async (time, ringIds) => {
       await scheduler.schedule(
-        createScheduledAlarm({ repeatDays: [], onceDate: "2027-01-11" }),
+        buildScheduledAlarm({ repeatDays: [], onceDate: "2027-01-11" }),
       );
       expect(await getRingIdsAt(time)).toEqual(ringIds);
     });
@@ -163,7 +162,7 @@ export function describeSchedulerContract(
       ["2027-01-18T06:00:00Z", ["alarm-1@2027-01-18T07:00#0"]],
     ])("a skipped alarm has at %s the rings %j", async (time, ringIds) => {
       await scheduler.schedule(
-        createScheduledAlarm({ repeatDays: [1], skippedDate: "2027-01-11" }),
+        buildScheduledAlarm({ repeatDays: [1], skippedDate: "2027-01-11" }),
       );
       expect(await getRingIdsAt(time)).toEqual(ringIds);
     });
@@ -173,12 +172,12 @@ export function describeSchedulerContract(
       ["2027-01-11T06:09:00Z", [SNOOZE_RING_ID]],
     ])("a snooze has at %s the rings %j", async (time, ringIds) => {
       await advanceTo(FIRST_RING_TIME);
-      await scheduler.scheduleSnooze(createSnoozedSession());
+      await scheduler.scheduleSnooze(buildSnoozedSession());
       expect(await getRingIdsAt(time)).toEqual(ringIds);
     });
 
     test("rings a snooze once after a restart replaces the triggers", async () => {
-      const session = createSnoozedSession();
+      const session = buildSnoozedSession();
       await advanceTo(FIRST_RING_TIME);
       await scheduler.scheduleSnooze(session);
       scheduler = harness.launchApp();
@@ -188,7 +187,7 @@ export function describeSchedulerContract(
 
     test("extendRings starts a ring for which no trigger fired", async () => {
       await advanceTo(FIRST_RING_TIME);
-      await scheduler.extendRings([getActiveRing(createRingingSession())]);
+      await scheduler.extendRings([getActiveRing(buildSession())]);
       expect(await getRingIds()).toEqual([FIRST_RING_ID]);
     });
   });

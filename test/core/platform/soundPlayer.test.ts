@@ -1,5 +1,6 @@
 import { createSoundPlayer } from "../../../src/core/platform/soundPlayer";
 import { createFakeSoundLibrary } from "../../fakes/fakeSound";
+import { flushPromises } from "../../fakes/flushPromises";
 
 let library, logError, player;
 
@@ -13,8 +14,6 @@ function playAndLoad(toneId) {
   player.play(toneId);
   library.finishLoading();
 }
-
-const flushCallbacks = () => new Promise(setImmediate);
 
 test("loops the tone's file in the given category", () => {
   playAndLoad("music-box");
@@ -83,7 +82,7 @@ test("resumes at the next setVolume after an audio interruption", async () => {
   library.sounds[0].pause();
 
   player.setVolume(1);
-  await flushCallbacks();
+  await flushPromises();
 
   expect(library.sounds[0].state).toBe("playing");
 });
@@ -95,7 +94,7 @@ test("does not resume an interrupted tone after stop", async () => {
 
   player.setVolume(1);
   player.stop();
-  await flushCallbacks();
+  await flushPromises();
 
   expect(play).not.toHaveBeenCalled();
 });

@@ -1,7 +1,4 @@
-import {
-  createStillSamples,
-  createWalkSamples,
-} from "../../../dev/motion/syntheticSamples";
+import { createStillSamples } from "../../../dev/motion/syntheticSamples";
 import {
   nextAlarmAtom,
   permissionsAtom,
@@ -17,12 +14,14 @@ import {
   zonedTimeAtom,
 } from "../../../src/atoms/timeAtoms";
 import { DEFAULT_DRAFT, WEEKDAYS } from "../../../src/models/Alarm";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../fakes/durations";
 import { flushPromises } from "../../fakes/flushPromises";
-import { createPhone, SYSTEMS } from "./weekPhones";
+import {
+  createAndroidSystem,
+  createIosSystem,
+  createPlatformPhone,
+} from "./platformPhone";
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 // 07:00 in Berlin on each day.
 const MONDAY_MS = Date.parse("2027-01-11T06:00:00Z");
 const [TUESDAY_MS, WEDNESDAY_MS, THURSDAY_MS, FRIDAY_MS, SATURDAY_MS] = [
@@ -30,16 +29,22 @@ const [TUESDAY_MS, WEDNESDAY_MS, THURSDAY_MS, FRIDAY_MS, SATURDAY_MS] = [
 ].map((dayCount) => MONDAY_MS + dayCount * DAY_MS);
 
 const TEST_DRAFT = { ...DEFAULT_DRAFT, toneId: "arcade" };
+const SYSTEMS = [
+  ["Android", createAndroidSystem],
+  ...["granted", "unsupported"].map((mode) => [
+    `iOS with AlarmKit ${mode}`,
+    (services) => createIosSystem(services, mode),
+  ]),
+];
 
 describe.each(SYSTEMS)("%s", (_name, createSystem) => {
   let phone, app;
 
   /** Saves a daily 07:00 alarm at 22:00 on the evening before ringMs. */
   async function saveAlarmBefore(ringMs) {
-    phone = createPhone(
-      createSystem,
-      new Date(ringMs - 9 * HOUR_MS).toISOString(),
-    );
+    phone = createPlatformPhone(createSystem, {
+      now: new Date(ringMs - 9 * HOUR_MS).toISOString(),
+    });
     app = await phone.launchApp();
     await app.commands.saveAlarm("daily", {
       ...DEFAULT_DRAFT,
@@ -47,8 +52,6 @@ describe.each(SYSTEMS)("%s", (_name, createSystem) => {
     });
   }
 
-  const walkSteps = (stepCount) =>
-    phone.motion.emitSamples(createWalkSamples(stepCount));
   const getCountdownMs = () =>
     app.state.get(nextAlarmAtom).occurrence.atMs -
     app.state.get(zonedTimeAtom).nowMs;
@@ -75,7 +78,7 @@ describe.each(SYSTEMS)("%s", (_name, createSystem) => {
 
     test("a walk ends a test alarm without adding to the history", async () => {
       await app.commands.startTestRing(TEST_DRAFT);
-      await walkSteps(32);
+      await phone.walkSteps(32);
       expect(phone.getOutput().toneId).toBeNull();
       expect(app.state.get(sessionListAtom)).toEqual([]);
     });
@@ -112,7 +115,7 @@ describe.each(SYSTEMS)("%s", (_name, createSystem) => {
       await saveAlarmBefore(MONDAY_MS);
       await phone.advanceTo(MONDAY_MS);
       await phone.advanceTo(MONDAY_MS + MINUTE_MS);
-      await walkSteps(10);
+      await phone.walkSteps(10);
     });
 
     test.each([
@@ -138,7 +141,7 @@ describe.each(SYSTEMS)("%s", (_name, createSystem) => {
 
     test("Walk now cancels the snooze and keeps Wednesday", async () => {
       await app.commands.resumeSnoozedSessions();
-      await walkSteps(32);
+      await phone.walkSteps(32);
       expect(app.state.get(sessionListAtom)).toMatchObject([
         { state: "dismissed" },
       ]);
@@ -165,7 +168,7 @@ describe.each(SYSTEMS)("%s", (_name, createSystem) => {
       ["Friday", FRIDAY_MS],
       ["the next Thursday", THURSDAY_MS + 7 * DAY_MS],
     ])("%s alerts without an app process", async (_day, atMs) => {
-      app.terminate();
+      app.terminateProcess();
       await phone.advanceTo(atMs - 1);
       expect(await phone.advanceTo(atMs)).not.toEqual([]);
     });
@@ -185,7 +188,7 @@ describe.each(SYSTEMS)("%s", (_name, createSystem) => {
       ["the notice", missedNoticeSessionsAtom],
       ["the history", endedSessionsAtom],
     ])("is missed in %s at the next launch", async (_view, sessionsAtom) => {
-      app.terminate();
+      app.terminateProcess();
       await phone.advanceTo(SATURDAY_MS);
       await phone.advanceTo(SATURDAY_MS + HOUR_MS);
       app = await phone.launchApp();

@@ -2,10 +2,7 @@ import {
   getAlarmTriggers,
   getAllTriggers,
 } from "../../../src/core/scheduling/triggers";
-import { buildAlarm, buildSession } from "../../fakes/builders";
-
-const buildScheduledAlarm = (overrides) =>
-  buildAlarm({ dueAfter: "2027-01-10T20:00:00.000Z", ...overrides });
+import { buildScheduledAlarm, buildSession } from "../../fakes/builders";
 
 test("a repeating alarm has one weekly local-time trigger for each day", () => {
   expect(
@@ -18,7 +15,9 @@ test("a repeating alarm has one weekly local-time trigger for each day", () => {
 
 test("a one-time alarm has one trigger on its local date", () => {
   expect(
-    getAlarmTriggers(buildScheduledAlarm({ onceDate: "2027-01-11" })),
+    getAlarmTriggers(
+      buildScheduledAlarm({ repeatDays: [], onceDate: "2027-01-11" }),
+    ),
   ).toMatchObject([{ kind: "once", date: "2027-01-11", hour: 7, minute: 0 }]);
 });
 

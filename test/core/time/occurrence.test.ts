@@ -4,6 +4,7 @@ import {
   getOnceDate,
 } from "../../../src/core/time/occurrence";
 import { buildAlarm, EVERY_DAY } from "../../fakes/builders";
+import { HOUR_MS } from "../../fakes/durations";
 
 const daily = buildAlarm({ repeatDays: EVERY_DAY });
 
@@ -30,7 +31,7 @@ describe("getNextOccurrence", () => {
   test("follows the local time, not 168 hours, across a transition", () => {
     const time = createTime("2027-03-22T06:00Z");
     const { atMs } = getNextOccurrence(buildAlarm({ repeatDays: [1] }), time);
-    expect((atMs - time.nowMs) / 3_600_000).toBe(167);
+    expect((atMs - time.nowMs) / HOUR_MS).toBe(167);
   });
 
   test("searches past a week that has rung and a week that is skipped", () => {

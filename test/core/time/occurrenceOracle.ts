@@ -1,8 +1,6 @@
 // A brute-force search over Intl's wall clock. It shares no code with src/.
 
-const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../fakes/durations";
 
 /** Every current UTC offset and transition instant is a multiple of this. */
 export const SLOT_MS = 15 * MINUTE_MS;

@@ -1,12 +1,7 @@
 import { getNextOccurrence } from "../../../src/core/time/occurrence";
 import { buildAlarm, EVERY_DAY } from "../../fakes/builders";
-import {
-  DAY_MS,
-  HOUR_MS,
-  listOccurrences,
-  readOffsetMs,
-  SLOT_MS,
-} from "./occurrenceOracle";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../fakes/durations";
+import { listOccurrences, readOffsetMs, SLOT_MS } from "./occurrenceOracle";
 
 const SAMPLE_ZONES = [
   "Europe/Berlin",
@@ -52,7 +47,7 @@ function findTransitions(timeZone) {
 /** Returns a daily, a weekly and a one-time alarm for each quarter of an hour around localMs, and the minute before it. */
 function createAlarmsAround(localMs) {
   return createRange(localMs - 3 * HOUR_MS, localMs + 3 * HOUR_MS, SLOT_MS)
-    .flatMap((slotMs) => [new Date(slotMs - 60_000), new Date(slotMs)])
+    .flatMap((slotMs) => [new Date(slotMs - MINUTE_MS), new Date(slotMs)])
     .flatMap((date) =>
       [
         { repeatDays: EVERY_DAY },

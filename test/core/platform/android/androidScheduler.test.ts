@@ -1,7 +1,7 @@
 import { getNotificationStatus } from "../../../../src/models/Permission";
+import { buildScheduledAlarm } from "../../../fakes/builders";
 import { createFakeClock } from "../../../fakes/fakeClock";
 import { describeSchedulerContract } from "../schedulerContract";
-import { createScheduledAlarm } from "../schedulerFixtures";
 import { createFakeAlarmClock } from "./fakeAlarmClock";
 
 describeSchedulerContract((clock) => {
@@ -88,7 +88,7 @@ describe("createAndroidScheduler", () => {
 
   test("rejects when native code cannot persist a trigger", async () => {
     android.nativeModule.upsertTriggers.mockRejectedValue(new Error("ENOSPC"));
-    await expect(scheduler.schedule(createScheduledAlarm())).rejects.toThrow(
+    await expect(scheduler.schedule(buildScheduledAlarm())).rejects.toThrow(
       "ENOSPC",
     );
   });

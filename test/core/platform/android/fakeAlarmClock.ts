@@ -34,12 +34,14 @@ export function createFakeAlarmClock(clock) {
     setLockScreenHold: jest.fn(system.setLockScreenHold),
     onChange: jest.fn((handler) => ({ remove: system.onFire(handler) })),
   };
+  const output = { toneId: null, volume: 1, isVibrating: false };
+  const updateOutput = (change) => Object.assign(output, change);
   const nativeModule = {
     ...schedulerMethods,
-    playTone: jest.fn(),
-    stopTone: jest.fn(),
-    limitVolume: jest.fn(),
-    setVibrating: jest.fn(),
+    playTone: jest.fn((toneId) => updateOutput({ toneId })),
+    stopTone: jest.fn(() => updateOutput({ toneId: null, isVibrating: false })),
+    limitVolume: jest.fn((volume) => updateOutput({ volume })),
+    setVibrating: jest.fn((isVibrating) => updateOutput({ isVibrating })),
   };
   const showPrompt = jest.fn(async () => {
     capabilities.areNotificationsEnabled = system.promptAnswer === "granted";
@@ -49,6 +51,7 @@ export function createFakeAlarmClock(clock) {
     system,
     capabilities,
     nativeModule,
+    output,
     showPrompt,
     createScheduler: () => createAndroidScheduler(nativeModule, showPrompt),
     getSchedulerCallCount: () =>

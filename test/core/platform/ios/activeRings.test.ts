@@ -4,20 +4,20 @@ import {
   RING_TIMEOUT_MS,
 } from "../../../../src/core/scheduling/ring";
 import {
-  createRingingSession,
-  createSnoozedSession,
+  buildSession,
+  buildSnoozedSession,
   FIRST_RING_ID,
-} from "../schedulerFixtures";
+} from "../../../fakes/builders";
 import { scheduleAlarm, toRingSeconds } from "./fakeIphone";
 
-const ring = getActiveRing(createRingingSession());
+const ring = getActiveRing(buildSession());
 let phone, scheduler;
 
 beforeEach(async () => {
   ({ phone, scheduler } = await scheduleAlarm("granted"));
 });
 
-async function extendAt(seconds) {
+async function extendRingAt(seconds) {
   phone.advanceToRingSeconds(seconds);
   await scheduler.extendRings([ring]);
 }
@@ -28,25 +28,23 @@ async function recordStepAt(seconds) {
   await scheduler.extendRings([{ ...ring, expiresAtMs }]);
 }
 
-const getNextAlertSeconds = () => toRingSeconds(phone.getNextAlertMs());
-
 describe("extendRings", () => {
   test("replaces the system alert with fallback alerts from 60 s", async () => {
-    await extendAt(1);
+    await extendRingAt(1);
 
-    expect(getNextAlertSeconds()).toBe(60);
+    expect(phone.getNextAlertSeconds()).toBe(60);
   });
 
   test("leaves the system alert sounding while the app is in the background", async () => {
     phone.setForeground(false);
 
-    await extendAt(1);
+    await extendRingAt(1);
 
     expect(phone.manager.getAlertingAlarms()).toHaveLength(1);
   });
 
   test("schedules fallback notifications that sound in the foreground", async () => {
-    await extendAt(1);
+    await extendRingAt(1);
 
     const [{ notification }] = phone.advanceToRingSeconds(60);
 
@@ -54,27 +52,27 @@ describe("extendRings", () => {
   });
 
   test("does not postpone the fallback alerts without an interaction", async () => {
-    await extendAt(1);
+    await extendRingAt(1);
 
-    await extendAt(50);
+    await extendRingAt(50);
 
-    expect(getNextAlertSeconds()).toBe(60);
+    expect(phone.getNextAlertSeconds()).toBe(60);
   });
 
   test("does not stop a fallback alert without an interaction", async () => {
-    await extendAt(1);
+    await extendRingAt(1);
 
-    await extendAt(70);
+    await extendRingAt(70);
 
     expect(phone.manager.getAlertingAlarms()).toHaveLength(1);
   });
 
   test("does not cancel the retry after Stop without an interaction", async () => {
-    await extendAt(1);
+    await extendRingAt(1);
     phone.advanceToRingSeconds(65);
     phone.manager.pressStop();
 
-    await extendAt(70);
+    await extendRingAt(70);
 
     expect(toRingSeconds(phone.manager.getAlarms()[0].atMs)).toBe(95);
   });
@@ -84,7 +82,7 @@ describe("extendRings", () => {
     phone.advanceToRingSeconds(35);
     phone.manager.pressStop();
 
-    await extendAt(36);
+    await extendRingAt(36);
 
     expect(
       phone.manager
@@ -95,15 +93,15 @@ describe("extendRings", () => {
   });
 
   test("after a step, leaves no alert for at least 60 s", async () => {
-    await extendAt(1);
+    await extendRingAt(1);
 
     await recordStepAt(70);
 
-    expect(getNextAlertSeconds()).toBe(150);
+    expect(phone.getNextAlertSeconds()).toBe(150);
   });
 
   test("updates the plan twice in a minute of steps at 2 Hz", async () => {
-    await extendAt(0);
+    await extendRingAt(0);
     phone.notifee.getNotificationSettings.mockClear();
 
     for (let seconds = 0.5; seconds <= 60; seconds += 0.5) {
@@ -114,20 +112,20 @@ describe("extendRings", () => {
   });
 
   test("refills the fallback alerts while the ring is unanswered", async () => {
-    await extendAt(1);
+    await extendRingAt(1);
 
-    await extendAt(1800);
+    await extendRingAt(1800);
 
     expect(toRingSeconds(phone.getNotificationTimesMs()[0])).toBe(1830);
   });
 
   test("starts a finished ring again", async () => {
-    await extendAt(1);
+    await extendRingAt(1);
     await scheduler.finishRings([FIRST_RING_ID]);
 
-    await extendAt(2);
+    await extendRingAt(2);
 
-    expect(getNextAlertSeconds()).toBe(60);
+    expect(phone.getNextAlertSeconds()).toBe(60);
   });
 
   test("with no rings leaves the system alert sounding", async () => {
@@ -140,13 +138,13 @@ describe("extendRings", () => {
 });
 
 test("scheduleSnooze schedules a ring id that was finished", async () => {
-  const session = createSnoozedSession();
-  await extendAt(1);
+  const session = buildSnoozedSession();
+  await extendRingAt(1);
   await scheduler.finishRings([FIRST_RING_ID, getRingId(session)]);
 
   await scheduler.scheduleSnooze(session);
 
-  expect(getNextAlertSeconds()).toBe(540);
+  expect(phone.getNextAlertSeconds()).toBe(540);
 });
 
 test("onFire waits for the wall clock after a small backward adjustment", () => {
@@ -162,7 +160,7 @@ test("onFire waits for the wall clock after a small backward adjustment", () => 
 });
 
 test("getRings stops a system alarm that alerts after its ring has ended", async () => {
-  await extendAt(1);
+  await extendRingAt(1);
   await scheduler.finishRings([FIRST_RING_ID]);
   const [{ id }] = phone.manager.getAlarms();
   phone.alarmKit.stopAlarm.mockClear();

@@ -1,12 +1,9 @@
 import { NativeModules } from "react-native";
 
 import { createAlarmServices } from "../../../../src/core/platform/alarmServices.ios";
-import { createFakeClock } from "../../../fakes/fakeClock";
-import {
-  createScheduledAlarm,
-  FIRST_RING_TIME,
-  START_TIME,
-} from "../schedulerFixtures";
+import { buildScheduledAlarm, FIRST_RING_TIME } from "../../../fakes/builders";
+import { createFakeClock, START_TIME } from "../../../fakes/fakeClock";
+import { flushPromises } from "../../../fakes/flushPromises";
 
 // Only the native modules are replaced, so each library's JavaScript validates the adapter's calls.
 jest.mock("react-native", () => {
@@ -67,7 +64,7 @@ test("requests alerts and sounds, but no badge", async () => {
 });
 
 test("creates a one-time notification with the translated text", async () => {
-  await services.scheduler.schedule(createScheduledAlarm());
+  await services.scheduler.schedule(buildScheduledAlarm());
 
   expect(
     NotifeeApiModule.createTriggerNotification.mock.calls[0],
@@ -98,7 +95,7 @@ test("passes all three arguments to the native setVolume", async () => {
   services.player.setVolume(0.2);
 
   services.player.play("arcade");
-  await new Promise(setImmediate);
+  await flushPromises();
 
   expect(RNSound.setVolume).toHaveBeenCalledWith(expect.any(Number), 0.2, 0.2);
 });

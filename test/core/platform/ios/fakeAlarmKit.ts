@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { getNextOccurrence } from "../../../../src/core/time/occurrence";
+import { EVERY_DAY } from "../../../fakes/builders";
 
 const RETRY_DELAY_MS = 30_000;
 
@@ -12,7 +13,7 @@ export function createFakeAlarmKit(clock, status, maxAlarmCount) {
       return fixed.atMs;
     }
     const { hour, minute, weekdays } = relative;
-    const repeatDays = weekdays.length > 0 ? weekdays : [0, 1, 2, 3, 4, 5, 6];
+    const repeatDays = weekdays.length > 0 ? weekdays : EVERY_DAY;
     return getNextOccurrence(
       { hour, minute, repeatDays, skippedDate: null },
       { nowMs: afterMs, timeZone: clock.getTimeZone() },
@@ -26,7 +27,7 @@ export function createFakeAlarmKit(clock, status, maxAlarmCount) {
       throw new Error(`id ${request.id} is already scheduled`);
     }
     if (requests.size < maxAlarmCount) {
-      requests.set(request.id, { ...request, armedAtMs: clock.getNowMs() });
+      requests.set(request.id, { ...request, scheduledAtMs: clock.getNowMs() });
     }
     return requests.has(request.id);
   }
@@ -44,7 +45,7 @@ export function createFakeAlarmKit(clock, status, maxAlarmCount) {
     getAlarms: () =>
       [...requests.values()]
         .map((request) => {
-          const atMs = getAlertMs(request.schedule, request.armedAtMs);
+          const atMs = getAlertMs(request.schedule, request.scheduledAtMs);
           return { ...request, atMs, isAlerting: atMs <= clock.getNowMs() };
         })
         .sort((a, b) => a.atMs - b.atMs),

@@ -1,11 +1,9 @@
-import { createEmitter } from "../../../../dev/fakes/emitter";
+import { millisecondsInSecond } from "date-fns/constants";
+
 import { createIosScheduler } from "../../../../src/core/platform/ios/scheduler";
+import { buildScheduledAlarm, FIRST_RING_TIME } from "../../../fakes/builders";
 import { createFakeClock } from "../../../fakes/fakeClock";
-import {
-  createScheduledAlarm,
-  FIRST_RING_TIME,
-  START_TIME,
-} from "../schedulerFixtures";
+import { createFakeLifecycle } from "../../../fakes/fakeServices";
 import { createFakeAlarmKit } from "./fakeAlarmKit";
 import { createFakeNotifyKit } from "./fakeNotifyKit";
 
@@ -14,11 +12,12 @@ export const ALARM_KIT_MODES = ["granted", "denied", "unsupported", "full"];
 export const FIRST_RING_MS = Date.parse(FIRST_RING_TIME);
 
 /** Converts an instant to seconds after the first ring. */
-export const toRingSeconds = (atMs) => (atMs - FIRST_RING_MS) / 1000;
+export const toRingSeconds = (atMs) =>
+  (atMs - FIRST_RING_MS) / millisecondsInSecond;
 
 const FULL_ALARM_COUNT = 2;
 
-const TEXT = {
+const ALERT_TEXT = {
   title: "Alarm",
   body: "Walk to stop it.",
   openButton: "Walk to stop",
@@ -26,17 +25,13 @@ const TEXT = {
 };
 
 /** The system state of an iPhone, which outlives each app process. */
-export function createFakeIphone(
-  alarmKitMode,
-  clock = createFakeClock(START_TIME, "Europe/Berlin"),
-) {
+export function createFakeIphone(alarmKitMode, clock = createFakeClock()) {
   const { center, notifee, library } = createFakeNotifyKit(clock);
   const { manager, alarmKit } =
     alarmKitMode === "full"
       ? createFakeAlarmKit(clock, "granted", FULL_ALARM_COUNT)
       : createFakeAlarmKit(clock, alarmKitMode, Infinity);
-  let isForeground = true;
-  let currentProcess = null;
+  const lifecycle = createFakeLifecycle();
 
   const phone = {
     clock,
@@ -47,26 +42,9 @@ export function createFakeIphone(
     logError: jest.fn(),
     openSettings: jest.fn(async () => {}),
 
-    /** Starts a new process and returns its services. The previous one gets no more events. */
+    /** Returns the services of a new app process. */
     launchApp() {
-      const appProcess = { foregroundEmitter: createEmitter() };
-      const ifRunning = (handler) => () =>
-        appProcess === currentProcess && handler();
-      currentProcess = appProcess;
-      isForeground = true;
-      const services = {
-        clock: {
-          ...clock,
-          startTimer: (delayMs, handler) =>
-            clock.startTimer(delayMs, ifRunning(handler)),
-          onChange: (handler) => clock.onChange(ifRunning(handler)),
-        },
-        lifecycle: {
-          isForeground: () => isForeground,
-          onChange: appProcess.foregroundEmitter.subscribe,
-        },
-        logError: phone.logError,
-      };
+      const services = { clock, lifecycle, logError: phone.logError };
       const scheduler = createIosScheduler({
         ...services,
         notificationLibrary: library,
@@ -75,21 +53,17 @@ export function createFakeIphone(
           setNotificationInstant: center.setNotificationInstant,
         },
         openSettings: phone.openSettings,
-        text: TEXT,
+        text: ALERT_TEXT,
       });
       return { ...services, scheduler };
     },
-    terminateApp() {
-      currentProcess = null;
-    },
-    setForeground(value) {
-      isForeground = value;
-      currentProcess.foregroundEmitter.emit(value);
-    },
+    setForeground: lifecycle.setForeground,
     /** Advances to this many seconds after the first ring, and returns the notifications delivered meanwhile. */
     advanceToRingSeconds(seconds) {
-      clock.advance(FIRST_RING_MS + seconds * 1000 - clock.getNowMs());
-      return center.deliverDue();
+      clock.advance(
+        FIRST_RING_MS + seconds * millisecondsInSecond - clock.getNowMs(),
+      );
+      return center.deliverDueNotifications();
     },
 
     getNotificationTimesMs: () =>
@@ -102,6 +76,7 @@ export function createFakeIphone(
         ...phone.getNotificationTimesMs(),
         ...manager.getAlarms().map(({ atMs }) => atMs),
       ),
+    getNextAlertSeconds: () => toRingSeconds(phone.getNextAlertMs()),
     getScheduledIds: () =>
       [
         ...center.pending.keys(),
@@ -115,6 +90,6 @@ export function createFakeIphone(
 export async function scheduleAlarm(alarmKitMode, overrides = {}) {
   const phone = createFakeIphone(alarmKitMode);
   const { scheduler } = phone.launchApp();
-  await scheduler.schedule(createScheduledAlarm(overrides));
+  await scheduler.schedule(buildScheduledAlarm(overrides));
   return { phone, scheduler };
 }

@@ -20,7 +20,7 @@ export function createFakeNotifyKit(clock) {
     },
 
     /** Delivers each due notification and returns them. */
-    deliverDue() {
+    deliverDueNotifications() {
       const dueRequests = [...center.pending.values()].filter(
         ({ trigger }) => trigger.timestamp <= clock.getNowMs(),
       );

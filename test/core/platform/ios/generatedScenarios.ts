@@ -6,8 +6,8 @@ import {
   getNextOccurrence,
   getOnceDate,
 } from "../../../../src/core/time/occurrence";
+import { buildScheduledAlarm, EVERY_DAY } from "../../../fakes/builders";
 import { createFakeClock } from "../../../fakes/fakeClock";
-import { createScheduledAlarm } from "../schedulerFixtures";
 import { ALARM_KIT_MODES, createFakeIphone } from "./fakeIphone";
 
 const SEED = 20270111;
@@ -24,14 +24,14 @@ const SIZES = [
 const draftArbitrary = fc.record({
   hour: fc.integer({ min: 0, max: 23 }),
   minute: fc.integer({ min: 0, max: 59 }),
-  repeatDays: fc.oneof(fc.constant([]), fc.subarray([0, 1, 2, 3, 4, 5, 6])),
+  repeatDays: fc.oneof(fc.constant([]), fc.subarray(EVERY_DAY)),
   toneId: fc.constantFrom("first-light", "arcade"),
   isSkipped: fc.boolean(),
 });
 
 function createAlarm({ isSkipped, ...draft }, index, time) {
   const id = `alarm-${index}`;
-  const alarm = createScheduledAlarm({
+  const alarm = buildScheduledAlarm({
     ...draft,
     id,
     label: id,

@@ -1,4 +1,4 @@
-import { createScheduledAlarm } from "../schedulerFixtures";
+import { buildScheduledAlarm } from "../../../fakes/builders";
 import { createFakeIphone } from "./fakeIphone";
 
 test.each([
@@ -59,7 +59,7 @@ test("schedules nothing while notifications are denied", async () => {
   const phone = createFakeIphone("granted");
   phone.center.status = "denied";
 
-  await phone.launchApp().scheduler.schedule(createScheduledAlarm());
+  await phone.launchApp().scheduler.schedule(buildScheduledAlarm());
 
   expect(phone.getScheduledIds()).toEqual([]);
 });
@@ -67,7 +67,7 @@ test("schedules nothing while notifications are denied", async () => {
 test("reports no ring after notifications are revoked", async () => {
   const phone = createFakeIphone("granted");
   const { scheduler } = phone.launchApp();
-  await scheduler.schedule(createScheduledAlarm());
+  await scheduler.schedule(buildScheduledAlarm());
   phone.center.status = "denied";
 
   phone.advanceToRingSeconds(0);

@@ -1,25 +1,23 @@
+import { secondsInDay } from "date-fns/constants";
+
 import { createPlan } from "../../../../src/core/platform/ios/plan";
 import { getActiveRing } from "../../../../src/core/scheduling/ring";
 import { getAllTriggers } from "../../../../src/core/scheduling/triggers";
-import {
-  createRingingSession,
-  createScheduledAlarm,
-  START_TIME,
-} from "../schedulerFixtures";
+import { buildScheduledAlarm, buildSession } from "../../../fakes/builders";
+import { START_TIME } from "../../../fakes/fakeClock";
 import { FIRST_RING_MS, toRingSeconds } from "./fakeIphone";
 
-const DAY_SECONDS = 86_400;
 const ONE_TIME = { repeatDays: [], onceDate: "2027-01-11" };
 
 function planAlarms(...overridesList) {
   const alarms = overridesList.map((overrides, index) =>
-    createScheduledAlarm({ id: `alarm-${index}`, ...overrides }),
+    buildScheduledAlarm({ id: `alarm-${index}`, ...overrides }),
   );
   const time = { nowMs: Date.parse(START_TIME), timeZone: "Europe/Berlin" };
   return createPlan(getAllTriggers(alarms, []), [], time);
 }
 
-function planRings(seconds, sessions = [createRingingSession()]) {
+function planRings(seconds, sessions = [buildSession()]) {
   const time = {
     nowMs: FIRST_RING_MS + seconds * 1000,
     timeZone: "Europe/Berlin",
@@ -78,7 +76,7 @@ describe("notifications", () => {
 
   test("alternate between overlapping rings", () => {
     const sessions = ["alarm-1", "alarm-2"].map((alarmId) =>
-      createRingingSession({ alarmId }),
+      buildSession({ alarmId }),
     );
 
     const [first, second] = planRings(1, sessions).notifications;
@@ -143,7 +141,7 @@ describe("system alarms", () => {
   test("use a fixed date for a one-time alarm that is over a day away", () => {
     const plan = planAlarms({ ...ONE_TIME, onceDate: "2027-01-12" });
 
-    expect(getFixedSeconds(plan)[0]).toBe(DAY_SECONDS);
+    expect(getFixedSeconds(plan)[0]).toBe(secondsInDay);
   });
 
   test("omit a skipped weekday from the relative schedule", () => {
@@ -156,7 +154,7 @@ describe("system alarms", () => {
     const plan = planAlarms({ repeatDays: [1, 2], skippedDate: "2027-01-11" });
 
     expect(getFixedSeconds(plan)).toEqual(
-      expect.arrayContaining([7 * DAY_SECONDS, 14 * DAY_SECONDS]),
+      expect.arrayContaining([7 * secondsInDay, 14 * secondsInDay]),
     );
   });
 
@@ -171,6 +169,6 @@ describe("coverageEndMs", () => {
   });
 
   test("is the 21st ring of a daily alarm", () => {
-    expect(toRingSeconds(planAlarms({}).coverageEndMs)).toBe(20 * DAY_SECONDS);
+    expect(toRingSeconds(planAlarms({}).coverageEndMs)).toBe(20 * secondsInDay);
   });
 });

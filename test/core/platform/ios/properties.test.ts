@@ -2,7 +2,7 @@ import { getRingId } from "../../../../src/core/scheduling/ring";
 import { getAllTriggers } from "../../../../src/core/scheduling/triggers";
 import { toTimestamp } from "../../../../src/core/time/localTime";
 import { getNextOccurrence } from "../../../../src/core/time/occurrence";
-import { createRingingSession } from "../schedulerFixtures";
+import { buildSnoozedSession } from "../../../fakes/builders";
 import { assertProperty, createScheduledPhone } from "./generatedScenarios";
 
 /** Returns the alarm's occurrences after nowMs and before endMs. */
@@ -22,7 +22,7 @@ const getNextOccurrenceMs = ({ alarms, time }) =>
 async function startNextRings(scenario) {
   const { phone, scheduler, time } = scenario;
   phone.clock.advance(getNextOccurrenceMs(scenario) - time.nowMs);
-  phone.center.deliverDue();
+  phone.center.deliverDueNotifications();
   const rings = await scheduler.getRings();
   await scheduler.extendRings(rings);
   return rings;
@@ -116,10 +116,8 @@ test("keeps nothing of a dismissed ring", () =>
 test("keeps only the snooze of a snoozed ring", () =>
   assertProperty(1, async (scenario) => {
     const rings = await startNextRings(scenario);
-    const session = createRingingSession({
+    const session = buildSnoozedSession({
       ...rings[0],
-      state: "snoozed",
-      snoozesUsed: 1,
       nextRingAt: toTimestamp(rings[0].startedAtMs + 540_000),
     });
 

@@ -1,9 +1,11 @@
+import { secondsInDay } from "date-fns/constants";
+
 import { getAllTriggers } from "../../../../src/core/scheduling/triggers";
 import {
-  createScheduledAlarm,
-  createSnoozedSession,
+  buildScheduledAlarm,
+  buildSnoozedSession,
   FIRST_RING_ID,
-} from "../schedulerFixtures";
+} from "../../../fakes/builders";
 import {
   createFakeIphone,
   FIRST_RING_MS,
@@ -54,7 +56,7 @@ describe("notifications", () => {
     const phone = createFakeIphone("granted");
     phone.alarmKit.scheduleAlarm.mockRejectedValue(new Error("code 0"));
 
-    await phone.launchApp().scheduler.schedule(createScheduledAlarm());
+    await phone.launchApp().scheduler.schedule(buildScheduledAlarm());
 
     expect(phone.getNotificationTimesMs()[0]).toBe(FIRST_RING_MS);
   });
@@ -62,7 +64,7 @@ describe("notifications", () => {
   test("of a snooze are replaced after a zone change", async () => {
     const phone = createFakeIphone("unsupported");
     const { scheduler } = phone.launchApp();
-    const triggers = getAllTriggers([], [createSnoozedSession()]);
+    const triggers = getAllTriggers([], [buildSnoozedSession()]);
     await scheduler.replaceTriggers(triggers);
     const [previousId] = phone.getScheduledIds();
 
@@ -75,7 +77,7 @@ describe("notifications", () => {
   test("of later days are kept when lastOccurrenceKey changes", async () => {
     const { phone, scheduler } = await scheduleAlarm("unsupported");
     const lastId = phone.getScheduledIds().at(-1);
-    const alarm = createScheduledAlarm({
+    const alarm = buildScheduledAlarm({
       lastOccurrenceKey: "2027-01-11T07:00",
     });
 
@@ -88,9 +90,9 @@ describe("notifications", () => {
     const phone = createFakeIphone("unsupported");
     phone.advanceToRingSeconds(-0.5);
 
-    await phone.launchApp().scheduler.schedule(createScheduledAlarm());
+    await phone.launchApp().scheduler.schedule(buildScheduledAlarm());
 
-    expect(toRingSeconds(phone.getNextAlertMs())).toBe(30);
+    expect(phone.getNextAlertSeconds()).toBe(30);
   });
 
   test("reject schedule when iOS refuses a request", async () => {
@@ -100,7 +102,7 @@ describe("notifications", () => {
     );
 
     await expect(
-      scheduler.schedule(createScheduledAlarm({ hour: 6 })),
+      scheduler.schedule(buildScheduledAlarm({ hour: 6 })),
     ).rejects.toThrow("refused");
   });
 
@@ -113,7 +115,7 @@ describe("notifications", () => {
 
     await Promise.allSettled([scheduler.finishRings([FIRST_RING_ID])]);
 
-    expect(toRingSeconds(phone.getNextAlertMs())).toBe(86_400);
+    expect(phone.getNextAlertSeconds()).toBe(secondsInDay);
   });
 });
 
@@ -139,7 +141,7 @@ describe("system alarms", () => {
   test("at the limit are replaced by earlier ones", async () => {
     const { phone, scheduler } = await scheduleAlarm("full", { hour: 8 });
 
-    await scheduler.schedule(createScheduledAlarm({ id: "alarm-2" }));
+    await scheduler.schedule(buildScheduledAlarm({ id: "alarm-2" }));
 
     expect(
       phone.manager.getAlarms().map(({ atMs }) => toRingSeconds(atMs)),
@@ -150,7 +152,7 @@ describe("system alarms", () => {
     const phone = createFakeIphone("granted");
     phone.alarmKit.scheduleAlarm.mockRejectedValueOnce(new Error("code 0"));
 
-    await phone.launchApp().scheduler.schedule(createScheduledAlarm());
+    await phone.launchApp().scheduler.schedule(buildScheduledAlarm());
 
     expect(phone.manager.getAlarms()).toHaveLength(3);
   });

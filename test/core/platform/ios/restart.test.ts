@@ -1,5 +1,5 @@
 import { getRingId } from "../../../../src/core/scheduling/ring";
-import { FIRST_RING_ID } from "../schedulerFixtures";
+import { FIRST_RING_ID } from "../../../fakes/builders";
 import { scheduleAlarm } from "./fakeIphone";
 
 let phone, scheduler;

@@ -1,142 +1,143 @@
-import { DEFAULT_DRAFT, WEEKDAYS } from "../../../../src/models/Alarm";
-import { startAppProcess } from "./appProcess";
-import { ALARM_KIT_MODES, createFakeIphone, toRingSeconds } from "./fakeIphone";
+import { secondsInDay } from "date-fns/constants";
 
-const DAY_SECONDS = 86_400;
-let phone, store, app;
+import { sessionListAtom } from "../../../../src/atoms/dataAtoms";
+import { DEFAULT_DRAFT, WEEKDAYS } from "../../../../src/models/Alarm";
+import { flushPromises } from "../../../fakes/flushPromises";
+import { createIosSystem, createPlatformPhone } from "../platformPhone";
+import { ALARM_KIT_MODES } from "./fakeIphone";
+
+let phone, iphone, app;
 
 /** Saves a daily 07:00 alarm of 30 steps. */
 async function saveDailyAlarm(alarmKitMode) {
-  const entries = new Map();
-  store = {
-    load: async (key) => entries.get(key) ?? null,
-    save: async (key, text) => void entries.set(key, text),
-  };
-  phone = createFakeIphone(alarmKitMode);
-  app = await startAppProcess(phone, store);
+  phone = createPlatformPhone((services) =>
+    createIosSystem(services, alarmKitMode),
+  );
+  iphone = phone.iphone;
+  app = await phone.launchApp();
   await app.commands.saveAlarm("alarm-1", {
     ...DEFAULT_DRAFT,
     repeatDays: WEEKDAYS,
   });
 }
 
-async function coldStartAt(seconds) {
-  phone.terminateApp();
-  phone.advanceToRingSeconds(seconds);
-  app = await startAppProcess(phone, store);
+async function relaunchAppAt(seconds) {
+  app.terminateProcess();
+  iphone.advanceToRingSeconds(seconds);
+  app = await phone.launchApp();
 }
 
-async function runUntil(seconds) {
-  phone.advanceToRingSeconds(seconds);
-  await app.waitUntilIdle();
+async function runAppUntil(seconds) {
+  iphone.advanceToRingSeconds(seconds);
+  await flushPromises();
 }
 
-const getNextAlertSeconds = () => toRingSeconds(phone.getNextAlertMs());
+const getSessions = () => app.state.get(sessionListAtom);
 
 describe.each(ALARM_KIT_MODES)("with AlarmKit %s", (alarmKitMode) => {
   beforeEach(() => saveDailyAlarm(alarmKitMode));
 
   test("an alarm that comes due in the open app plays at once", async () => {
-    await runUntil(0);
+    await runAppUntil(0);
 
-    expect(app.getPlayingSounds()).toHaveLength(1);
+    expect(phone.getPlayingSounds()).toHaveLength(1);
   });
 
   test("a notification tap on a cold start rings", async () => {
-    phone.terminateApp();
-    const [{ notification }] = phone.advanceToRingSeconds(35);
+    app.terminateProcess();
+    const [{ notification }] = iphone.advanceToRingSeconds(35);
     // iOS removes a notification when it is tapped.
-    phone.center.delivered.delete(notification.id);
+    iphone.center.delivered.delete(notification.id);
 
-    await coldStartAt(36);
+    await relaunchAppAt(36);
 
-    expect(app.getSessions()).toMatchObject([{ state: "ringing" }]);
+    expect(getSessions()).toMatchObject([{ state: "ringing" }]);
   });
 
   test("opening from the icon mid-chain replaces the system alerts with the tone", async () => {
-    await coldStartAt(200);
+    await relaunchAppAt(200);
 
-    expect(app.getPlayingSounds()).toHaveLength(1);
-    expect(phone.center.delivered.size).toBe(0);
-    expect(phone.manager.getAlertingAlarms()).toEqual([]);
+    expect(phone.getPlayingSounds()).toHaveLength(1);
+    expect(iphone.center.delivered.size).toBe(0);
+    expect(iphone.manager.getAlertingAlarms()).toEqual([]);
   });
 
   test("after the walk, the next alert is tomorrow's", async () => {
-    await coldStartAt(200);
+    await relaunchAppAt(200);
 
-    await app.walkSteps(32);
+    await phone.walkSteps(32);
 
-    expect(getNextAlertSeconds()).toBe(DAY_SECONDS);
+    expect(iphone.getNextAlertSeconds()).toBe(secondsInDay);
   });
 
   test("backgrounding mid-walk keeps the tone and the fallback alerts", async () => {
-    await coldStartAt(10);
-    await app.walkSteps(12);
+    await relaunchAppAt(10);
+    await phone.walkSteps(12);
 
-    phone.setForeground(false);
-    await runUntil(80);
+    iphone.setForeground(false);
+    await runAppUntil(80);
 
-    expect(app.getPlayingSounds()).toHaveLength(1);
-    expect(getNextAlertSeconds()).toBe(90);
+    expect(phone.getPlayingSounds()).toHaveLength(1);
+    expect(iphone.getNextAlertSeconds()).toBe(90);
   });
 
   test("after termination mid-walk, notifications continue for 10 minutes", async () => {
-    await coldStartAt(10);
-    await app.walkSteps(12);
+    await relaunchAppAt(10);
+    await phone.walkSteps(12);
 
-    phone.terminateApp();
+    app.terminateProcess();
 
-    expect(phone.advanceToRingSeconds(690)).toHaveLength(20);
+    expect(iphone.advanceToRingSeconds(690)).toHaveLength(20);
   });
 
   test("a relaunch mid-walk resumes the same session", async () => {
-    await coldStartAt(10);
-    await app.walkSteps(12);
-    const [{ id }] = app.getSessions();
+    await relaunchAppAt(10);
+    await phone.walkSteps(12);
+    const [{ id }] = getSessions();
 
-    await coldStartAt(250);
+    await relaunchAppAt(250);
 
-    expect(app.getSessions()).toMatchObject([{ id, state: "ringing" }]);
+    expect(getSessions()).toMatchObject([{ id, state: "ringing" }]);
   });
 
   test("the tone resumes after an audio interruption", async () => {
-    await coldStartAt(10);
-    app.getPlayingSounds()[0].pause();
+    await relaunchAppAt(10);
+    phone.getPlayingSounds()[0].pause();
 
-    await runUntil(11);
+    await runAppUntil(11);
 
-    expect(app.getPlayingSounds()).toHaveLength(1);
+    expect(phone.getPlayingSounds()).toHaveLength(1);
   });
 
   test("after Snooze, the next alert is at the end of the snooze", async () => {
-    await coldStartAt(10);
+    await relaunchAppAt(10);
 
     await app.commands.snoozeSessions();
 
-    expect(getNextAlertSeconds()).toBe(550);
+    expect(iphone.getNextAlertSeconds()).toBe(550);
   });
 
   test("walking early cancels the snooze and keeps tomorrow's alarm", async () => {
-    await coldStartAt(10);
+    await relaunchAppAt(10);
     await app.commands.snoozeSessions();
-    await coldStartAt(100);
+    await relaunchAppAt(100);
 
     await app.commands.resumeSnoozedSessions();
-    await app.walkSteps(32);
+    await phone.walkSteps(32);
 
-    expect(getNextAlertSeconds()).toBe(DAY_SECONDS);
+    expect(iphone.getNextAlertSeconds()).toBe(secondsInDay);
   });
 
   test("after the timeout, the next alert is tomorrow's", async () => {
-    await coldStartAt(10);
+    await relaunchAppAt(10);
 
-    await runUntil(3600);
+    await runAppUntil(3600);
 
-    expect(getNextAlertSeconds()).toBe(DAY_SECONDS);
+    expect(iphone.getNextAlertSeconds()).toBe(secondsInDay);
   });
 
   test.each([
-    [[true], DAY_SECONDS],
+    [[true], secondsInDay],
     [[true, false], 0],
   ])(
     "after setAlarmSkipped with %j, the next alert is at %i s",
@@ -145,62 +146,62 @@ describe.each(ALARM_KIT_MODES)("with AlarmKit %s", (alarmKitMode) => {
         await app.commands.setAlarmSkipped("alarm-1", isSkipped);
       }
 
-      expect(getNextAlertSeconds()).toBe(expectedSeconds);
+      expect(iphone.getNextAlertSeconds()).toBe(expectedSeconds);
     },
   );
 
   test("a skipped weekday alerts a week later without the app", async () => {
     await app.commands.setAlarmSkipped("alarm-1", true);
-    phone.terminateApp();
+    app.terminateProcess();
 
-    phone.advanceToRingSeconds(7 * DAY_SECONDS - 1);
+    iphone.advanceToRingSeconds(7 * secondsInDay - 1);
 
-    expect(phone.advanceToRingSeconds(7 * DAY_SECONDS + 30)).toHaveLength(1);
+    expect(iphone.advanceToRingSeconds(7 * secondsInDay + 30)).toHaveLength(1);
   });
 
   test("a test ring schedules nothing", async () => {
-    const expectedIds = phone.getScheduledIds();
+    const expectedIds = iphone.getScheduledIds();
 
     await app.commands.startTestRing(DEFAULT_DRAFT);
-    await app.walkSteps(12);
+    await phone.walkSteps(12);
 
-    expect(phone.getScheduledIds()).toEqual(expectedIds);
+    expect(iphone.getScheduledIds()).toEqual(expectedIds);
   });
 
   test("with unreadable storage, the walk ends the ring and keeps tomorrow's alarm", async () => {
-    store.load = () => Promise.reject(new Error("read error"));
-    await coldStartAt(40);
+    phone.store.load = () => Promise.reject(new Error("read error"));
+    await relaunchAppAt(40);
 
-    await app.walkSteps(32);
+    await phone.walkSteps(32);
 
-    expect(app.getSessions()).toMatchObject([{ state: "dismissed" }]);
-    expect(getNextAlertSeconds()).toBe(DAY_SECONDS);
+    expect(getSessions()).toMatchObject([{ state: "dismissed" }]);
+    expect(iphone.getNextAlertSeconds()).toBe(secondsInDay);
   });
 });
 
 describe("the system's Stop control", () => {
   beforeEach(async () => {
     await saveDailyAlarm("granted");
-    phone.terminateApp();
-    phone.advanceToRingSeconds(5);
-    phone.manager.pressStop();
+    app.terminateProcess();
+    iphone.advanceToRingSeconds(5);
+    iphone.manager.pressStop();
   });
 
   test("opens the app on a ringing session", async () => {
-    await coldStartAt(6);
+    await relaunchAppAt(6);
 
-    expect(app.getSessions()).toMatchObject([{ state: "ringing" }]);
+    expect(getSessions()).toMatchObject([{ state: "ringing" }]);
   });
 
   test("has its retry replaced by the fallback alerts once the app is open", async () => {
-    await coldStartAt(6);
+    await relaunchAppAt(6);
 
-    expect(getNextAlertSeconds()).toBe(60);
+    expect(iphone.getNextAlertSeconds()).toBe(60);
   });
 
   test("has its retry stopped when the app opens after the expiry", async () => {
-    await coldStartAt(3700);
+    await relaunchAppAt(3700);
 
-    expect(getNextAlertSeconds()).toBe(DAY_SECONDS);
+    expect(iphone.getNextAlertSeconds()).toBe(secondsInDay);
   });
 });

@@ -6,7 +6,7 @@ describe.each(ALARM_KIT_MODES)("with AlarmKit %s", (alarmKitMode) => {
     const phone = createFakeIphone(alarmKitMode, clock);
     return {
       launchApp: () => phone.launchApp().scheduler,
-      deliverDueTriggers: phone.center.deliverDue,
+      deliverDueTriggers: phone.center.deliverDueNotifications,
       setNotificationPermission(status) {
         phone.center.status = status;
       },

@@ -1,15 +1,16 @@
 import { getActiveRing } from "../../../../src/core/scheduling/ring";
 import { toTimestamp } from "../../../../src/core/time/localTime";
-import { createFakeClock } from "../../../fakes/fakeClock";
 import {
-  createRingingSession,
-  createScheduledAlarm,
-} from "../schedulerFixtures";
+  buildScheduledAlarm,
+  buildSession,
+  buildSnoozedSession,
+} from "../../../fakes/builders";
+import { createFakeClock } from "../../../fakes/fakeClock";
 import { createFakeIphone, scheduleAlarm } from "./fakeIphone";
 
 let phone, scheduler;
 
-function launchAt(time, alarmKitMode) {
+function launchAppAt(time, alarmKitMode) {
   const clock = createFakeClock(time, "Europe/Berlin");
   phone = createFakeIphone(alarmKitMode, clock);
   scheduler = phone.launchApp().scheduler;
@@ -17,23 +18,21 @@ function launchAt(time, alarmKitMode) {
 
 const scheduleDailyAlarm = (overrides) =>
   scheduler.schedule(
-    createScheduledAlarm({
+    buildScheduledAlarm({
       dueAfter: toTimestamp(phone.clock.getNowMs()),
       ...overrides,
     }),
   );
 
 const scheduleSnoozeUntil = (nextRingAt) =>
-  scheduler.scheduleSnooze(
-    createRingingSession({ state: "snoozed", snoozesUsed: 1, nextRingAt }),
-  );
+  scheduler.scheduleSnooze(buildSnoozedSession({ nextRingAt }));
 
 const getNextAlertTime = () => toTimestamp(phone.getNextAlertMs());
 
 // On 2027-10-31, the hour from 02:00 starts at 00:00Z and again at 01:00Z.
 describe("in the hour that daylight saving repeats,", () => {
   test("a snooze alerts at its instant", async () => {
-    launchAt("2027-10-31T00:55:00Z", "unsupported");
+    launchAppAt("2027-10-31T00:55:00Z", "unsupported");
 
     await scheduleSnoozeUntil("2027-10-31T01:04:00Z");
 
@@ -42,11 +41,9 @@ describe("in the hour that daylight saving repeats,", () => {
 
   test("a fallback notification alerts at its instant", async () => {
     const firedAt = "2027-10-31T01:04:00Z";
-    launchAt(firedAt, "unsupported");
+    launchAppAt(firedAt, "unsupported");
 
-    await scheduler.extendRings([
-      getActiveRing(createRingingSession({ firedAt })),
-    ]);
+    await scheduler.extendRings([getActiveRing(buildSession({ firedAt }))]);
 
     expect(getNextAlertTime()).toBe("2027-10-31T01:05:00.000Z");
   });
@@ -54,7 +51,7 @@ describe("in the hour that daylight saving repeats,", () => {
   test.each(["granted", "unsupported"])(
     "no follow-up alerts before its alarm with AlarmKit %s",
     async (alarmKitMode) => {
-      launchAt("2027-10-30T21:00:00Z", alarmKitMode);
+      launchAppAt("2027-10-30T21:00:00Z", alarmKitMode);
 
       await scheduleDailyAlarm({ hour: 2, minute: 55 });
 
@@ -63,7 +60,7 @@ describe("in the hour that daylight saving repeats,", () => {
   );
 
   test("an alarm that has rung gets no relative schedule, which could match again", async () => {
-    launchAt("2027-10-31T00:31:00Z", "granted");
+    launchAppAt("2027-10-31T00:31:00Z", "granted");
 
     await scheduleDailyAlarm({ hour: 2, minute: 30 });
 
@@ -79,7 +76,7 @@ test.each([
 ])(
   "a time that daylight saving %s gets a system alarm with a fixed date",
   async (_verb, startTime, expectedTime) => {
-    launchAt(startTime, "granted");
+    launchAppAt(startTime, "granted");
 
     await scheduleDailyAlarm({ hour: 2, minute: 30 });
 
@@ -93,7 +90,7 @@ describe.each(["granted", "unsupported"])(
   "after a zone change with the app closed and AlarmKit %s,",
   (alarmKitMode) => {
     test("a snooze keeps its instant", async () => {
-      launchAt("2027-01-11T06:00:00Z", alarmKitMode);
+      launchAppAt("2027-01-11T06:00:00Z", alarmKitMode);
       await scheduleSnoozeUntil("2027-01-11T06:09:00Z");
 
       phone.clock.setTimeZone("Europe/Helsinki");
