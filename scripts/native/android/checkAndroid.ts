@@ -6,6 +6,7 @@ import path from "node:path";
 import { codegenConfig } from "../../../package.json";
 import { type AutolinkingConfig, checkAutolinking } from "./checkAutolinking";
 import { checkManifest } from "./checkManifest";
+import { checkNotificationActions } from "./checkNotification";
 import {
   checkResources,
   checkToneMapping,
@@ -59,5 +60,6 @@ export function checkAndroid(): string[] {
     ...checkManifest(files, project.android.packageName),
     ...checkResources(files, readdirSync("assets/tones")),
     ...checkToneMapping(files),
+    ...checkNotificationActions(files),
   ];
 }

@@ -6,6 +6,7 @@ interface ManifestElement {
   name: string;
   exported?: string;
   directBootAware?: string;
+  "intent-filter"?: { action: ManifestElement[] }[];
 }
 
 interface Manifest {
@@ -14,12 +15,29 @@ interface Manifest {
     Partial<Record<"activity" | "receiver" | "service", ManifestElement[]>>;
 }
 
+// The system alarm must be set again after each of these broadcasts.
+const REQUIRED_RECEIVER_ACTIONS = [
+  "android.app.action.SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED",
+  "android.intent.action.BOOT_COMPLETED",
+  "android.intent.action.LOCKED_BOOT_COMPLETED",
+  "android.intent.action.MY_PACKAGE_REPLACED",
+  "android.intent.action.TIME_SET",
+  "android.intent.action.TIMEZONE_CHANGED",
+];
+
 const parser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: "",
   removeNSPrefix: true,
   isArray: (tag) =>
-    ["uses-permission", "activity", "receiver", "service"].includes(tag),
+    [
+      "uses-permission",
+      "activity",
+      "receiver",
+      "service",
+      "intent-filter",
+      "action",
+    ].includes(tag),
 });
 
 function hasKotlinClass(files: SourceFiles, qualifiedName: string): boolean {
@@ -32,6 +50,15 @@ function hasKotlinClass(files: SourceFiles, qualifiedName: string): boolean {
   );
 }
 
+function checkReceiverActions(receivers: ManifestElement[]): string[] {
+  const actionNames = receivers
+    .flatMap((receiver) => receiver["intent-filter"] ?? [])
+    .flatMap(({ action }) => action.map(({ name }) => name));
+  return REQUIRED_RECEIVER_ACTIONS.filter(
+    (name) => !actionNames.includes(name),
+  ).map((name) => `no receiver handles ${name}`);
+}
+
 export function checkManifest(
   files: SourceFiles,
   packageName: string,
@@ -40,7 +67,7 @@ export function checkManifest(
     files["AndroidManifest.xml"],
   ).manifest;
   const { activity = [], receiver = [], service = [] } = manifest.application;
-  const problems: string[] = [];
+  const problems = checkReceiverActions(receiver);
 
   for (const { name } of [
     manifest.application,

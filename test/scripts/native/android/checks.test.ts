@@ -1,5 +1,6 @@
 import { checkAutolinking } from "../../../../scripts/native/android/checkAutolinking";
 import { checkManifest } from "../../../../scripts/native/android/checkManifest";
+import { checkNotificationActions } from "../../../../scripts/native/android/checkNotification";
 import {
   checkResources,
   checkToneMapping,
@@ -10,6 +11,7 @@ import { readSourceFiles } from "../../../../scripts/native/android/sourceFiles"
 
 const MANIFEST = "AndroidManifest.xml";
 const MODULE = "java/app/sunstep/alarm/bridge/AlarmClockModule.kt";
+const NOTIFICATION = "java/app/sunstep/alarm/ringing/RingNotification.kt";
 const TONE_PLAYER = "java/app/sunstep/alarm/ringing/TonePlayer.kt";
 const JAVA_SPEC = `package app.sunstep.alarm.spec;
 public abstract class NativeAlarmClockAndroidSpec {
@@ -42,6 +44,34 @@ test.each([
   const problems = checkManifest(changedFiles, "app.sunstep.alarm");
   expect(problems).toEqual([expect.stringContaining(message)]);
 });
+
+test("checkManifest accepts the app's manifest", () => {
+  expect(checkManifest(files, "app.sunstep.alarm")).toEqual([]);
+});
+
+test.each(["LOCKED_BOOT_COMPLETED", "MY_PACKAGE_REPLACED", "TIMEZONE_CHANGED"])(
+  "checkManifest reports a receiver without %s",
+  (action) => {
+    const changedFiles = replaceText(MANIFEST, action, "UNKNOWN");
+    expect(checkManifest(changedFiles, "app.sunstep.alarm")).toEqual([
+      `no receiver handles android.intent.action.${action}`,
+    ]);
+  },
+);
+
+test("checkNotificationActions accepts the app's notification", () => {
+  expect(checkNotificationActions(files)).toEqual([]);
+});
+
+test.each(["addAction", "setDeleteIntent"])(
+  "checkNotificationActions reports a call of %s",
+  (method) => {
+    const changedFiles = replaceText(NOTIFICATION, "setOngoing", method);
+    expect(checkNotificationActions(changedFiles)).toEqual([
+      expect.stringContaining(method),
+    ]);
+  },
+);
 
 test.each(["app_name", "ring_text"])(
   "checkResources reports the missing string %s",
