@@ -13,13 +13,13 @@ import type { PreviewServices } from "../previewServices";
 import { panelMessageAtom, updatePhoneOptions } from "../previewState";
 
 const WALK_STEP_COUNT = 50;
-const FIDGET_DURATION_MS = 15_000;
+const IRREGULAR_MOTION_DURATION_MS = 15_000;
 
 const MOTIONS: Record<string, () => MotionSample[]> = {
   Walk: () => createWalkSamples(WALK_STEP_COUNT),
   "Walk gently": () => createGentleWalkSamples(WALK_STEP_COUNT),
   Shake: createShakeSamples,
-  Fidget: () => createIrregularMotionSamples(FIDGET_DURATION_MS),
+  Fidget: () => createIrregularMotionSamples(IRREGULAR_MOTION_DURATION_MS),
   "Stand still": () => [],
 };
 

@@ -1,5 +1,6 @@
 import type { MotionSample } from "../../src/core/motion/types";
 import { getMagnitude } from "../../src/core/motion/vector";
+import { getMedian } from "../getMedian";
 
 const COLUMNS = ["t", "x", "y", "z"];
 const HEADER = COLUMNS.join(",");
@@ -49,11 +50,6 @@ function parseSample({ lineNumber, fields }: Row): MotionSample {
     return value;
   });
   return { x, y, z, t };
-}
-
-function getMedian(values: number[]): number {
-  const sorted = [...values].sort((first, second) => first - second);
-  return sorted[Math.floor(sorted.length / 2)];
 }
 
 /** Rejects seconds, microseconds and reversed rows. Single gaps and clock jumps are valid. */

@@ -18,8 +18,8 @@ const SHAKE_TAIL_MS = 1200;
 
 const TILT_RADIANS = 0.25;
 const ROTATION_MS_PER_RADIAN = 500;
-const WOBBLE_MS_PER_RADIAN = 370;
-const WOBBLE_RADIANS = 0.3;
+const MODULATION_MS_PER_RADIAN = 370;
+const MODULATION_RADIANS = 0.3;
 
 function createStepSamples(
   stepCount: number,
@@ -62,7 +62,7 @@ export function createIrregularMotionSamples(
   return createStillSamples(durationMs).map(({ t }) => {
     const azimuthRadians =
       t / ROTATION_MS_PER_RADIAN +
-      WOBBLE_RADIANS * Math.sin(t / WOBBLE_MS_PER_RADIAN);
+      MODULATION_RADIANS * Math.sin(t / MODULATION_MS_PER_RADIAN);
     return {
       x: Math.sin(TILT_RADIANS) * Math.cos(azimuthRadians),
       y: Math.sin(TILT_RADIANS) * Math.sin(azimuthRadians),

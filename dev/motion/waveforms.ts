@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from "date-fns/constants";
+
 import {
   GRAVITY_G,
   SAMPLE_INTERVAL_MS,
@@ -27,7 +29,7 @@ export function createSineWave({
   frequencyHz,
   amplitudeG,
 }: Oscillation): Waveform {
-  const periodMs = 1000 / frequencyHz;
+  const periodMs = millisecondsInSecond / frequencyHz;
   return {
     durationMs: cycleCount * periodMs,
     getAccelerationG: (timeMs) =>
@@ -41,7 +43,7 @@ export function createPulseTrain({
   frequencyHz,
   amplitudeG,
 }: Oscillation): Waveform {
-  const periodMs = 1000 / frequencyHz;
+  const periodMs = millisecondsInSecond / frequencyHz;
   return {
     durationMs: cycleCount * periodMs,
     getAccelerationG(timeMs) {

@@ -5,9 +5,10 @@ import { convertDbToAmplitude, getSampleCount } from "./signal";
 const COMB_DELAYS_SAMPLES = [607, 691, 773, 859, 947, 1049];
 const ALL_PASS_DELAYS_SAMPLES = [241, 113, 41];
 const ALL_PASS_FEEDBACK = 0.6;
+const DECAY_DB = 60;
 
 export interface Reverb {
-  /** Time for the reverberation to fall by 60 dB. */
+  /** Time for the reverberation to fall by DECAY_DB. */
   decaySec: number;
   wetGain: number;
 }
@@ -31,7 +32,7 @@ function createAllPass(delaySamples: number): Filter {
 
 /** A Schroeder reverberator: parallel combs, then all-pass filters in series. */
 export function addReverb(loop: Float64Array, reverb: Reverb): Float64Array {
-  const decayDbPerSample = -60 / getSampleCount(reverb.decaySec);
+  const decayDbPerSample = -DECAY_DB / getSampleCount(reverb.decaySec);
   const combs = COMB_DELAYS_SAMPLES.map((delaySamples) =>
     createComb(
       delaySamples,

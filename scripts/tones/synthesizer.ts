@@ -7,6 +7,7 @@ import {
 
 /** Leaves room below the Nyquist frequency for modulation sidebands. */
 const MAX_PARTIAL_HZ = 10_000;
+const SEMITONES_PER_OCTAVE = 12;
 
 type TimeFunction = (timeSec: number) => number;
 
@@ -33,7 +34,7 @@ export function transposeFrequency(
   frequencyHz: number,
   semitones: number,
 ): number {
-  return frequencyHz * 2 ** (semitones / 12);
+  return frequencyHz * 2 ** (semitones / SEMITONES_PER_OCTAVE);
 }
 
 export function createDecay(timeConstantSec: number): TimeFunction {

@@ -10,7 +10,7 @@ import {
 
 export const HOLD_DURATION_SEC = millisecondsToSeconds(HOLD_DURATION_MS);
 
-/** While the button is held, an interaction is recorded at this interval. */
+/** While the button is held, an interaction is recorded after 1 s and then at this interval. */
 const INTERACTION_INTERVAL_SEC = 5;
 
 export function updateHold({ services, state, commands }: Runtime): void {

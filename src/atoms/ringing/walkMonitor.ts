@@ -12,8 +12,8 @@ import {
 
 const PENALTY_WARNING_MS = 2_500;
 // Durations of movement without a counted step.
-const STEADY_STEPS_HINT_MS = 10_000;
-const MAX_SENSITIVITY_AFTER_MS = 30_000;
+const HINT_DELAY_MS = 10_000;
+const SENSITIVITY_INCREASE_DELAY_MS = 30_000;
 
 interface WalkMonitor {
   processSample(sample: MotionSample): void;
@@ -37,14 +37,14 @@ export function createWalkMonitor(
 
   const pipeline = createMotionPipeline(sensitivity, {
     onStepCandidate() {
-      // Vibration then pauses for longer than a rhythm survives, so its own pulses cannot add up to steps.
+      // Vibration then pauses for longer than MAX_STEP_INTERVAL_MS, so its pulses cannot confirm a rhythm.
       lastMovementMs = clock.getMonotonicMs();
       state.set(stepCandidateCountAtom, (count) => count + 1);
     },
     onStep() {
       lastStepMs = clock.getMonotonicMs();
       uncountedMovementMs = 0;
-      // A step proves that the sensor works again. A hold in progress keeps its button.
+      // A step proves that the sensor works again. The fallback stays enabled during a hold.
       if (state.get(holdStartMsAtom) === null) {
         state.set(isHoldFallbackAtom, false);
       }
@@ -59,7 +59,7 @@ export function createWalkMonitor(
       uncountedMovementMs += durationMs;
       if (
         !isSensitivityRaised &&
-        uncountedMovementMs >= MAX_SENSITIVITY_AFTER_MS
+        uncountedMovementMs >= SENSITIVITY_INCREASE_DELAY_MS
       ) {
         isSensitivityRaised = true;
         setSensitivity(sensitivity);
@@ -93,7 +93,7 @@ export function createWalkMonitor(
       if (isWalking()) {
         return "walking";
       }
-      return uncountedMovementMs >= STEADY_STEPS_HINT_MS ? "unsteady" : "idle";
+      return uncountedMovementMs >= HINT_DELAY_MS ? "unsteady" : "idle";
     },
   };
 }

@@ -1,3 +1,5 @@
+import { millisecondsInSecond } from "date-fns/constants";
+
 import { MAX_CADENCE_HZ } from "./thresholds";
 
 const MAX_TOKEN_COUNT = 6;
@@ -12,7 +14,8 @@ export function createCadenceLimiter(): (timeMs: number) => boolean {
   let previousTimeMs = -Infinity;
 
   return (timeMs) => {
-    const refillCount = ((timeMs - previousTimeMs) / 1000) * MAX_CADENCE_HZ;
+    const refillCount =
+      ((timeMs - previousTimeMs) / millisecondsInSecond) * MAX_CADENCE_HZ;
     tokenCount = Math.min(MAX_TOKEN_COUNT, tokenCount + refillCount);
     previousTimeMs = timeMs;
     if (tokenCount < 1) return false;

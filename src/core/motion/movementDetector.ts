@@ -48,37 +48,38 @@ export function createMovementDetector(
     createSecondDifferenceFilter,
     firstSample,
   );
-  let current = createWindow(firstSample);
+  let currentWindow = createWindow(firstSample);
   let noiseEnvelopeG = 0;
   let isMoving = false;
 
   function evaluateWindow(): void {
-    const ratio = isMoving
+    const changeToNoiseRatio = isMoving
       ? STOP_CHANGE_TO_NOISE_RATIO
       : START_CHANGE_TO_NOISE_RATIO;
     const thresholdG = Math.min(
       MAX_CHANGE_THRESHOLD_G,
-      Math.max(MIN_CHANGE_THRESHOLD_G, ratio * noiseEnvelopeG),
+      Math.max(MIN_CHANGE_THRESHOLD_G, changeToNoiseRatio * noiseEnvelopeG),
     );
-    isMoving = current.changeG > thresholdG;
+    isMoving = currentWindow.changeG > thresholdG;
     if (isMoving)
       listener.onMovement?.(WINDOW_SAMPLE_COUNT * SAMPLE_INTERVAL_MS);
   }
 
   return (sample) => {
     const smoothed = applyLowPass(sample);
-    const distanceG = getDistance(smoothed, current.start);
-    current.changeG = Math.max(current.changeG, distanceG);
-    current.noiseG += getMagnitude(extractNoise(sample)) / WINDOW_SAMPLE_COUNT;
-    current.sampleCount += 1;
-    if (current.sampleCount < WINDOW_SAMPLE_COUNT) return;
+    const distanceG = getDistance(smoothed, currentWindow.start);
+    currentWindow.changeG = Math.max(currentWindow.changeG, distanceG);
+    currentWindow.noiseG +=
+      getMagnitude(extractNoise(sample)) / WINDOW_SAMPLE_COUNT;
+    currentWindow.sampleCount += 1;
+    if (currentWindow.sampleCount < WINDOW_SAMPLE_COUNT) return;
 
-    // The low-pass delays a vibration's leakage, so its noise must outlast it.
+    // The low-pass delays a vibration's leakage, so noiseEnvelopeG must decay more slowly.
     noiseEnvelopeG = Math.max(
-      current.noiseG,
+      currentWindow.noiseG,
       NOISE_DECAY_PER_WINDOW * noiseEnvelopeG,
     );
     if (sample.t - firstSample.t >= FILTER_SETTLING_MS) evaluateWindow();
-    current = createWindow(smoothed);
+    currentWindow = createWindow(smoothed);
   };
 }

@@ -1,18 +1,19 @@
-import type { Cycle } from "./cycleMeter";
+import { millisecondsInSecond } from "date-fns/constants";
 
-const STANDARD_GRAVITY_CM_PER_S2 = 980.665;
+import type { Cycle } from "./cycleMeter";
+import { STANDARD_GRAVITY_M_PER_S2 } from "./thresholds";
 
 const MIN_PERIOD_MS = 360;
-const MAX_VERTICAL_TRAVEL_CM = 18;
+const MAX_VERTICAL_TRAVEL_M = 0.18;
 const MAX_SWAY_RMS_G = 0.3;
 const MAX_HORIZONTAL_TO_VERTICAL_RATIO = 2.5;
 const MAX_NOISE_TO_VERTICAL_RATIO = 2.5;
 
 /** Peak-to-peak displacement of a sine wave with the cycle's period and vertical RMS. */
-function getVerticalTravelCm({ durationMs, verticalRmsG }: Cycle): number {
-  const angularFrequency = (2 * Math.PI * 1000) / durationMs;
+function getVerticalTravelM({ durationMs, verticalRmsG }: Cycle): number {
+  const angularFrequency = (2 * Math.PI * millisecondsInSecond) / durationMs;
   const peakToPeakG = 2 * Math.SQRT2 * verticalRmsG;
-  return (peakToPeakG * STANDARD_GRAVITY_CM_PER_S2) / angularFrequency ** 2;
+  return (peakToPeakG * STANDARD_GRAVITY_M_PER_S2) / angularFrequency ** 2;
 }
 
 /** Horizontal acceleration may exceed the vertical only by as much as a hand sways. */
@@ -28,7 +29,7 @@ function getMaxHorizontalRmsG({ verticalRmsG }: Cycle): number {
 export function isPlausibleStep(cycle: Cycle): boolean {
   return (
     cycle.durationMs / cycle.oscillationCount >= MIN_PERIOD_MS &&
-    getVerticalTravelCm(cycle) <= MAX_VERTICAL_TRAVEL_CM &&
+    getVerticalTravelM(cycle) <= MAX_VERTICAL_TRAVEL_M &&
     cycle.horizontalRmsG <= getMaxHorizontalRmsG(cycle) &&
     cycle.noiseRmsG <= MAX_NOISE_TO_VERTICAL_RATIO * cycle.verticalRmsG
   );

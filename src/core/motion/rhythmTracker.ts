@@ -19,7 +19,10 @@ interface RhythmTracker {
   resetRhythm(): void;
 }
 
-function isRegular(peaks: Peak[], { maxIntervalRatio }: Gait): boolean {
+function hasRegularIntervals(
+  peaks: Peak[],
+  { maxIntervalRatio }: Gait,
+): boolean {
   const intervalsMs = peaks
     .slice(1)
     .map(({ timeMs }, index) => timeMs - peaks[index].timeMs);
@@ -30,7 +33,7 @@ function isRegular(peaks: Peak[], { maxIntervalRatio }: Gait): boolean {
 
 /** Drops the leading peaks that do not belong to the walk, such as picking up the phone. */
 function trimIrregularStart(peaks: Peak[]): Peak[] {
-  return isRegular(peaks, UNEVEN_GAIT)
+  return hasRegularIntervals(peaks, UNEVEN_GAIT)
     ? peaks
     : trimIrregularStart(peaks.slice(1));
 }
@@ -44,9 +47,9 @@ function isWeakPeak(peak: Peak, previousPeaks: Peak[]): boolean {
 }
 
 /**
- * Buffers candidates until they form a gait, then confirms each as it comes.
- * During a walk, an implausible or weak candidate is deferred until a clear
- * step follows it.
+ * Buffers candidates until they form a gait, then confirms each immediately.
+ * During a walk, an implausible or weak candidate is deferred until one that
+ * is neither follows it.
  */
 export function createRhythmTracker(): RhythmTracker {
   let isConfirmed = false;
@@ -64,7 +67,7 @@ export function createRhythmTracker(): RhythmTracker {
   function matchesGait(gait: Gait): boolean {
     return (
       plausibleCount >= gait.stepCount &&
-      isRegular(pendingPeaks.slice(-gait.stepCount), gait)
+      hasRegularIntervals(pendingPeaks.slice(-gait.stepCount), gait)
     );
   }
 

@@ -1,3 +1,4 @@
+import { SENSITIVITY_RANGE } from "../../models/Settings";
 import {
   createCascadedLowPassFilter,
   createExponentialAverage,
@@ -14,9 +15,13 @@ type SignalConditioner = (
   stepSensitivity: number,
 ) => number;
 
-/** Rises from MIN_GAIN at stepSensitivity 1 to FULL_GAIN at BASE_SENSITIVITY. */
+/** Rises from MIN_GAIN at the lowest stepSensitivity to FULL_GAIN at BASE_SENSITIVITY. */
 function getGain(stepSensitivity: number): number {
-  const fraction = Math.min(1, (stepSensitivity - 1) / (BASE_SENSITIVITY - 1));
+  const { min } = SENSITIVITY_RANGE;
+  const fraction = Math.min(
+    1,
+    (stepSensitivity - min) / (BASE_SENSITIVITY - min),
+  );
   return MIN_GAIN + fraction * (FULL_GAIN - MIN_GAIN);
 }
 

@@ -1,6 +1,9 @@
+import { millisecondsInSecond } from "date-fns/constants";
+
 export const SAMPLE_RATE_HZ = 50;
-export const SAMPLE_INTERVAL_MS = 1000 / SAMPLE_RATE_HZ;
+export const SAMPLE_INTERVAL_MS = millisecondsInSecond / SAMPLE_RATE_HZ;
 export const GRAVITY_G = 1;
+export const STANDARD_GRAVITY_M_PER_S2 = 9.80665;
 
 /** The sensitivity at which both thresholds have their base value. */
 export const BASE_SENSITIVITY = 5;
@@ -8,7 +11,7 @@ export const BASE_SENSITIVITY = 5;
 const MIN_CADENCE_HZ = 0.3;
 export const MAX_CADENCE_HZ = 2;
 export const MIN_STEP_INTERVAL_MS = 300;
-export const MAX_STEP_INTERVAL_MS = 1000 / MIN_CADENCE_HZ;
+export const MAX_STEP_INTERVAL_MS = millisecondsInSecond / MIN_CADENCE_HZ;
 
 export const SHAKE_WINDOW_MS = 1000;
 export const MAX_PEAKS_PER_SHAKE_WINDOW = 6;

@@ -1,8 +1,7 @@
 import type * as Sensors from "react-native-sensors";
 
+import { STANDARD_GRAVITY_M_PER_S2 } from "../motion/thresholds";
 import type { LogError, MotionSource } from "./services";
-
-const STANDARD_GRAVITY_M_PER_S2 = 9.80665;
 
 // On Android the library drops each event that follows the previous one by less
 // than the interval, so a request for 20 ms can deliver well under 50 Hz.

@@ -29,9 +29,9 @@ interface NotificationCenter {
   requestPermission(): Promise<void>;
   /** Returns the trigger stored in each pending or delivered notification, earliest first. */
   readTriggers(): Promise<Trigger[]>;
-  removeDelivered(): Promise<void>;
+  removeDeliveredNotifications(): Promise<void>;
   /** Makes these the only pending notifications. */
-  reconcile(notifications: PlannedNotification[]): Promise<void>;
+  reconcileNotifications(notifications: PlannedNotification[]): Promise<void>;
 }
 
 interface NotificationRequest {
@@ -141,9 +141,9 @@ export function createNotificationCenter(
         .map((triggerJson): Trigger => JSON.parse(triggerJson));
     },
 
-    removeDelivered: () => notifee.cancelDisplayedNotifications(),
+    removeDeliveredNotifications: () => notifee.cancelDisplayedNotifications(),
 
-    async reconcile(notifications) {
+    async reconcileNotifications(notifications) {
       const timeZone = clock.getTimeZone();
       const requests = notifications.map((notification) =>
         createRequest(notification, timeZone),

@@ -101,14 +101,14 @@ function planReminders(
   chain: PlannedNotification[],
   expiresAtMs: number,
 ): PlannedNotification[] {
-  const last = chain.at(-1);
-  if (!last) {
+  const lastNotification = chain.at(-1);
+  if (!lastNotification) {
     return [];
   }
   // Rounded, so that reminders keep their times while the fallback chain moves.
-  const startMs = floorTo(last.atMs, REMINDER_INTERVAL_MS);
+  const startMs = floorTo(lastNotification.atMs, REMINDER_INTERVAL_MS);
   return Array.from({ length: REMINDER_COUNT }, (_, index) => ({
-    ...last,
+    ...lastNotification,
     atMs: startMs + (index + 1) * REMINDER_INTERVAL_MS,
   })).filter(({ atMs }) => atMs + CHAIN_INTERVAL_MS < expiresAtMs);
 }

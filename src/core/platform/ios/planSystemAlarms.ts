@@ -42,7 +42,7 @@ interface Alert {
   relative: RelativeSchedule | null;
 }
 
-const isWeekly = ({ relative }: Alert): boolean =>
+const isWeeklyAlert = ({ relative }: Alert): boolean =>
   relative !== null && relative.weekdays.length > 0;
 
 /** Returns the schedule that alerts delayMs after each ring of the trigger, or null if there is none. */
@@ -135,7 +135,7 @@ function groupAlerts(alerts: Alert[]): Alert[][] {
   for (const alert of alerts) {
     const { atMs, content, relative } = alert;
     const key = JSON.stringify(
-      isWeekly(alert)
+      isWeeklyAlert(alert)
         ? [{ ...relative, weekdays: [] }, content.toneId, content.label]
         : atMs,
     );
@@ -165,7 +165,7 @@ export function planSystemAlarms(
   const firstAlerts = upcomingRings.map((ring) => createAlert(ring, 0, time));
   const alerts = keepFirstPerMinute([
     // A weekly alert has priority, because its alarm cannot omit one week.
-    ...firstAlerts.filter(isWeekly),
+    ...firstAlerts.filter(isWeeklyAlert),
     ...firstAlerts,
     ...createFallbackAlerts(activeRings, time.nowMs),
     ...upcomingRings.slice(0, 1).flatMap((ring) => createFollowUps(ring, time)),

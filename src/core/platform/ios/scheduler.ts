@@ -20,7 +20,7 @@ import {
 } from "./scheduleState";
 import { createSystemAlarms } from "./systemAlarms";
 
-interface Dependencies extends Pick<
+interface SchedulerDependencies extends Pick<
   Services,
   "clock" | "lifecycle" | "logError"
 > {
@@ -38,7 +38,7 @@ export function createIosScheduler({
   clock,
   lifecycle,
   logError,
-}: Dependencies): AlarmScheduler {
+}: SchedulerDependencies): AlarmScheduler {
   const notificationCenter = createNotificationCenter(
     notificationLibrary,
     alarmKit,
@@ -55,7 +55,7 @@ export function createIosScheduler({
   let lastExtensionKey = "";
   let stopFireTimer: Unsubscribe | undefined;
 
-  async function isGranted(): Promise<boolean> {
+  async function hasNotificationPermission(): Promise<boolean> {
     return (await notificationCenter.getStatus()).notifications === "granted";
   }
 
@@ -69,7 +69,7 @@ export function createIosScheduler({
       );
       isRestored = true;
     }
-    const canRing = await isGranted();
+    const canRing = await hasNotificationPermission();
     const time = { nowMs: clock.getNowMs(), timeZone: clock.getTimeZone() };
     advanceState(state, time);
     if (change) {
@@ -105,10 +105,12 @@ export function createIosScheduler({
     }
     if (shouldStopAlerts || rings.length === 0) {
       await systemAlarms.stopAlerts();
-      await notificationCenter.removeDelivered();
+      await notificationCenter.removeDeliveredNotifications();
     }
-    const hasSystemAlarms = await systemAlarms.reconcile(plan.systemAlarms);
-    await notificationCenter.reconcile(
+    const hasSystemAlarms = await systemAlarms.reconcileAlarms(
+      plan.systemAlarms,
+    );
+    await notificationCenter.reconcileNotifications(
       hasSystemAlarms
         ? delayNotifications(plan.notifications)
         : plan.notifications,
@@ -124,27 +126,28 @@ export function createIosScheduler({
   async function extendRings(rings: ActiveRing[]): Promise<void> {
     const isForeground = lifecycle.isForeground();
     const ringIds = rings.map(getRingId);
-    const key = JSON.stringify([
+    const extensionKey = JSON.stringify([
       ringIds,
       getFallbackStartMs(rings),
       isForeground,
     ]);
     const hasChanged =
-      key !== lastExtensionKey || ringIds.some((id) => !state.rings.has(id));
+      extensionKey !== lastExtensionKey ||
+      ringIds.some((id) => !state.rings.has(id));
     const isPlanStale =
       Math.abs(clock.getNowMs() - lastPlanMs) >= CHAIN_INTERVAL_MS;
     upsertRings(state, rings);
     if (hasChanged || isPlanStale) {
       // An app in the background cannot start its tone, so there the system alert continues.
       await applyPlan(await updateState(), hasChanged && isForeground);
-      lastExtensionKey = key;
+      lastExtensionKey = extensionKey;
     }
   }
 
   return {
     async requestPermission() {
       await notificationCenter.requestPermission();
-      if (await isGranted()) {
+      if (await hasNotificationPermission()) {
         await systemAlarms.requestPermission();
       }
     },

@@ -18,7 +18,7 @@ import type { PlannedSystemAlarm } from "./planSystemAlarms";
 // StopAlarmIntent gives its retry alarm a random UUID; planned alarms have name-based ones.
 const RETRY_UUID_VERSION = 4;
 
-const isRetry = (id: string): boolean =>
+const isRetryAlarm = (id: string): boolean =>
   getUuidVersion(id) === RETRY_UUID_VERSION;
 
 function hasAlarmInMinute(alarms: PlannedSystemAlarm[], atMs: number): boolean {
@@ -30,7 +30,7 @@ function hasAlarmInMinute(alarms: PlannedSystemAlarm[], atMs: number): boolean {
   );
 }
 
-/** AlarmKit. No method rejects, because notifications carry the alarm when it fails. */
+/** AlarmKit. No method rejects, because notifications are the fallback when it fails. */
 interface SystemAlarms {
   /** Resolves undefined before iOS 26. */
   getStatus(): Promise<PermissionStatus | undefined>;
@@ -38,7 +38,7 @@ interface SystemAlarms {
   /** Stops each alerting alarm and cancels each retry. */
   stopAlerts(): Promise<void>;
   /** Makes these the only alarms, apart from those that stopAlerts ends. Resolves true if all are scheduled. */
-  reconcile(alarms: PlannedSystemAlarm[]): Promise<boolean>;
+  reconcileAlarms(alarms: PlannedSystemAlarm[]): Promise<boolean>;
 }
 
 /** Decoded as AlarmRequest in Swift. */
@@ -96,15 +96,15 @@ export function createSystemAlarms(
         logFailure(alarmKit.scheduleAlarm(JSON.stringify(request)));
       let isScheduled = await addRequest();
       if (isScheduled === false) {
-        const latest = requests
+        const latestRequest = requests
           .slice(index + 1)
           .filter(({ id }) => scheduledIds.has(id))
           .at(-1);
-        if (!latest) {
+        if (!latestRequest) {
           return;
         }
-        await logFailure(alarmKit.cancelAlarm(latest.id));
-        scheduledIds.delete(latest.id);
+        await logFailure(alarmKit.cancelAlarm(latestRequest.id));
+        scheduledIds.delete(latestRequest.id);
         isScheduled = await addRequest();
       }
       if (isScheduled) {
@@ -130,13 +130,13 @@ export function createSystemAlarms(
       for (const { id, isAlerting } of scheduledAlarms) {
         if (isAlerting) {
           await logFailure(alarmKit.stopAlarm(id));
-        } else if (isRetry(id)) {
+        } else if (isRetryAlarm(id)) {
           await logFailure(alarmKit.cancelAlarm(id));
         }
       }
     },
 
-    async reconcile(alarms) {
+    async reconcileAlarms(alarms) {
       if ((await getStatus()) !== "granted") {
         return false;
       }
@@ -146,7 +146,9 @@ export function createSystemAlarms(
       for (const { id, isAlerting, atMs } of scheduledAlarms) {
         const isPlanned = requests.some((request) => request.id === id);
         const isRequiredRetry =
-          isRetry(id) && atMs !== undefined && !hasAlarmInMinute(alarms, atMs);
+          isRetryAlarm(id) &&
+          atMs !== undefined &&
+          !hasAlarmInMinute(alarms, atMs);
         if (!isPlanned && !isAlerting && !isRequiredRetry) {
           await logFailure(alarmKit.cancelAlarm(id));
         }
