@@ -1,4 +1,5 @@
 import { createGentleWalkSamples } from "../../dev/motion/syntheticSamples";
+import { createPulseTrain, sampleWaveform } from "../../dev/motion/waveforms";
 import { nextAlarmAtom } from "../../src/atoms/dataAtoms";
 import { ringSourceAtom } from "../../src/atoms/sessionAtoms";
 import { buildSession, buildSettings, EVERY_DAY } from "../fakes/builders";
@@ -129,6 +130,30 @@ describe("a session", () => {
       { targetSteps: 40, penaltiesApplied: 1 },
     ]);
   });
+
+  test.each([
+    [10, 1, 1],
+    [1, 10, 0],
+  ])(
+    "keeps shakeSensitivity %i after the setting changes to %i",
+    async (shakeSensitivity, changedSensitivity, penaltiesApplied) => {
+      const phone = await startRingingPhone(
+        {},
+        { settings: buildSettings({ shakeSensitivity }) },
+      );
+      await phone.commands.updateSettings({
+        shakeSensitivity: changedSensitivity,
+      });
+      await phone.launchApp();
+      const pulse = createPulseTrain({
+        cycleCount: 1,
+        frequencyHz: 1,
+        amplitudeG: 1,
+      });
+      await phone.motion.emitSamples(sampleWaveform(pulse));
+      expect(phone.getSessions()).toMatchObject([{ penaltiesApplied }]);
+    },
+  );
 
   test("keeps its step sensitivity after a change in the settings", async () => {
     const phone = await startRingingPhone(

@@ -79,7 +79,7 @@ describe("the volume", () => {
   test("follows the samples while the system pauses timers", async () => {
     const phone = await startRingingPhone();
     await phone.advanceTo(getTimestamp("Mon 07:01"));
-    phone.clock.advance = phone.clock.advanceWithoutTimers;
+    phone.clock.advanceTime = phone.clock.advanceWithoutTimers;
     await phone.walkSteps(10);
     expect(phone.player.volume).toBe(0.3);
   });

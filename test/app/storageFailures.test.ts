@@ -38,6 +38,11 @@ describe("while writes fail", () => {
     expect(await phone.scheduler.getRings()).toEqual([]);
   });
 
+  test("a penalty raises the target", async () => {
+    await phone.shakeOnce();
+    expect(phone.getSessions()).toMatchObject([{ targetSteps: 40 }]);
+  });
+
   test("a dismissal is written within 5 s once writes succeed", async () => {
     await phone.walkSteps(30);
     phone.store.failsOnWrite = false;
@@ -137,7 +142,7 @@ describe("with unreadable text", () => {
   });
 
   test.each(["alarms", "sessions", "settings"])(
-    "under %s, the user is told",
+    "under %s, the recovery notice shows",
     async (key) => {
       const phone = await startFakePhone({ [key]: "{" });
       expect(phone.readAtom(hasRecoveryNoticeAtom)).toBe(true);

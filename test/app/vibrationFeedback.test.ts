@@ -6,8 +6,8 @@ const PULSE_DURATION_MS = 500;
 const PULSE_INTERVAL_MS = 1_400;
 const RING_DURATION_MS = 40_000;
 
-/** Lies on a table, where the sensor reads the motor at aliasHz whenever the app has it on. */
-async function ringOnTable(aliasHz, amplitudeG) {
+/** The phone is stationary, and its sensor reads the motor at aliasHz while isVibrating is true. */
+async function simulateVibratingRing(aliasHz, amplitudeG) {
   const settings = buildSettings({ stepSensitivity: 10, shakeSensitivity: 10 });
   const phone = await startRingingPhone({}, { settings });
   let vibrationMs = 0;
@@ -28,14 +28,16 @@ async function ringOnTable(aliasHz, amplitudeG) {
 test.each([1, 2, 4.5, 5.5, 6])(
   "vibration that aliases to %s Hz counts no step",
   async (aliasHz) => {
-    expect(await ringOnTable(aliasHz, 0.3)).toMatchObject({ stepsCounted: 0 });
+    expect(await simulateVibratingRing(aliasHz, 0.3)).toMatchObject({
+      stepsCounted: 0,
+    });
   },
 );
 
 test.each([8, 12, 15, 18, 22])(
   "vibration that aliases to %s Hz is not penalised",
   async (aliasHz) => {
-    expect(await ringOnTable(aliasHz, 0.7)).toMatchObject({
+    expect(await simulateVibratingRing(aliasHz, 0.7)).toMatchObject({
       penaltiesApplied: 0,
     });
   },

@@ -66,7 +66,7 @@ test("a zone change replaces the triggers", async () => {
   expect(phone.sideEffects).toEqual(["replaceTriggers"]);
 });
 
-describe("a flight east", () => {
+describe("an eastward zone change", () => {
   test("rings an alarm that is 30 minutes overdue in the new zone", async () => {
     const phone = await startScheduledPhone(DAILY);
     await phone.advanceTo(getTimestamp("Mon 06:30"));
@@ -88,7 +88,7 @@ describe("a flight east", () => {
   });
 });
 
-describe("a flight west", () => {
+describe("a westward zone change", () => {
   test("does not repeat an occurrence that has rung", async () => {
     const phone = await startRingingPhone(DAILY);
     await phone.walkSteps(30);

@@ -42,7 +42,7 @@ async function measureContentRadiusPx(filePath) {
 
 describe("Android adaptive icon", () => {
   describe.each(LAYERS)("%s layer", (layer) => {
-    it("is referenced by ic_launcher.xml", () => {
+    test("is referenced by ic_launcher.xml", () => {
       const xmlPath = path.join(
         ANDROID_RESOURCES,
         "mipmap-anydpi/ic_launcher.xml",
@@ -53,7 +53,7 @@ describe("Android adaptive icon", () => {
       );
     });
 
-    it.each([
+    test.each([
       [108, "mdpi"],
       [162, "hdpi"],
       [216, "xhdpi"],
@@ -66,13 +66,13 @@ describe("Android adaptive icon", () => {
     });
   });
 
-  it("has an opaque background layer", async () => {
+  test("has an opaque background layer", async () => {
     const stats = await sharp(getLayerPath("background", "mdpi")).stats();
 
     expect(stats.isOpaque).toBe(true);
   });
 
-  it("has a monochrome glyph between 48 dp and the 66 dp safe zone", async () => {
+  test("has a monochrome glyph between 48 dp and the 66 dp safe zone", async () => {
     const filePath = getLayerPath("monochrome", "mdpi");
 
     const diameterDp = 2 * (await measureContentRadiusPx(filePath));
@@ -83,7 +83,7 @@ describe("Android adaptive icon", () => {
 });
 
 describe("iOS app icon", () => {
-  it("is 1024 px square without an alpha channel", async () => {
+  test("is 1024 px square without an alpha channel", async () => {
     const [{ filePath }] = readImageSet("AppIcon.appiconset");
 
     expect(await sharp(filePath).metadata()).toMatchObject({
@@ -95,7 +95,7 @@ describe("iOS app icon", () => {
 });
 
 describe("iOS launch logo", () => {
-  it.each([1, 2, 3])("is a 160 pt circle at scale %i", async (scale) => {
+  test.each([1, 2, 3])("is a 160 pt circle at scale %i", async (scale) => {
     const { filePath } = readImageSet("LaunchLogo.imageset").find(
       (image) => image.scale === `${scale}x`,
     );

@@ -12,30 +12,30 @@ const SINE_VOICE = {
 };
 
 describe("parseBar", () => {
-  it("extends a note by one step for each hold token", () => {
+  test("extends a note by one step for each hold token", () => {
     expect(parseBar(". A4 - .", 4)).toEqual([
       { frequencyHz: 440, stepIndex: 1, stepCount: 2 },
     ]);
   });
 
-  it("returns one note for each pitch of a chord", () => {
+  test("returns one note for each pitch of a chord", () => {
     expect(parseBar("A4+A5", 1)).toMatchObject([
       { frequencyHz: 440 },
       { frequencyHz: 880 },
     ]);
   });
 
-  it("throws when the token count differs from stepsPerBar", () => {
+  test("throws when the token count differs from stepsPerBar", () => {
     expect(() => parseBar("A4 -", 4)).toThrow("4 tokens, received 2");
   });
 
-  it("throws for an invalid pitch", () => {
+  test("throws for an invalid pitch", () => {
     expect(() => parseBar("H4", 1)).toThrow('received "H4"');
   });
 });
 
 describe("synthesizeVoice", () => {
-  it("omits a partial that pitchBend raises above the Nyquist frequency", () => {
+  test("omits a partial that pitchBend raises above the Nyquist frequency", () => {
     const voice = { ...SINE_VOICE, pitchBend: (timeSec) => 12 * timeSec };
 
     expect(measurePeak(synthesizeVoice(voice, 7000))).toBe(0);
@@ -43,7 +43,7 @@ describe("synthesizeVoice", () => {
 });
 
 describe("mixTracks", () => {
-  it("wraps the tail of the last note to the start of the loop", () => {
+  test("wraps the tail of the last note to the start of the loop", () => {
     const track = {
       createVoice: () => SINE_VOICE,
       gain: 1,
@@ -58,7 +58,7 @@ describe("mixTracks", () => {
 });
 
 describe("measureLoudnessLufs", () => {
-  it("is within 0.1 LU of -3.01 LUFS for a full-scale 997 Hz sine", () => {
+  test("is within 0.1 LU of -3.01 LUFS for a full-scale 997 Hz sine", () => {
     const loudnessLufs = measureLoudnessLufs(synthesizeVoice(SINE_VOICE, 997));
 
     expect(Math.abs(loudnessLufs + 3.01)).toBeLessThan(0.1);

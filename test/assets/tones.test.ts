@@ -43,13 +43,13 @@ const decodedTones = TONES.map((tone) => {
 });
 
 describe("tone collection", () => {
-  it("contains exactly the files of TONES", () => {
+  test("contains exactly the files of TONES", () => {
     const expectedFiles = TONES.map(({ file }) => file).sort();
 
     expect(readdirSync(TONE_DIRECTORY).sort()).toEqual(expectedFiles);
   });
 
-  it("totals at most 10,000,000 bytes", () => {
+  test("totals at most 10,000,000 bytes", () => {
     const allBytes = Buffer.concat(
       TONES.map(({ file }) => readToneBytes(file)),
     );
@@ -57,7 +57,7 @@ describe("tone collection", () => {
     expect(allBytes.length).toBeLessThanOrEqual(10_000_000);
   });
 
-  it("has a loudness spread under 2.5 LU", () => {
+  test("has a loudness spread under 2.5 LU", () => {
     const levels = decodedTones.map(({ loudnessLufs }) => loudnessLufs);
 
     expect(Math.max(...levels) - Math.min(...levels)).toBeLessThan(2.5);
@@ -67,7 +67,7 @@ describe("tone collection", () => {
 describe.each(decodedTones)("$file", (tone) => {
   const { samples } = tone;
 
-  it("is mono 16-bit PCM", () => {
+  test("is mono 16-bit PCM", () => {
     expect(tone.format).toMatchObject({
       audioFormat: PCM_AUDIO_FORMAT,
       bitsPerSample: 16,
@@ -76,29 +76,29 @@ describe.each(decodedTones)("$file", (tone) => {
     });
   });
 
-  it("lasts exactly durationSec", () => {
+  test("lasts exactly durationSec", () => {
     expect(samples.length / tone.format.sampleRate).toBe(tone.durationSec);
   });
 
-  it("peaks below -1 dBFS", () => {
+  test("peaks below -1 dBFS", () => {
     expect(measurePeak(samples)).toBeLessThan(convertDbToAmplitude(-1));
   });
 
-  it("is louder than -11.5 LUFS", () => {
+  test("is louder than -11.5 LUFS", () => {
     expect(tone.loudnessLufs).toBeGreaterThan(-11.5);
   });
 
-  it("exceeds -12 dBFS within the first 20 ms", () => {
+  test("exceeds -12 dBFS within the first 20 ms", () => {
     const onset = samples.subarray(0, getSampleCount(0.02));
 
     expect(measurePeak(onset)).toBeGreaterThan(convertDbToAmplitude(-12));
   });
 
-  it("starts at a zero crossing", () => {
+  test("starts at a zero crossing", () => {
     expect(samples[0]).toBeCloseTo(0, 2);
   });
 
-  it("has no discontinuity at the loop seam", () => {
+  test("has no discontinuity at the loop seam", () => {
     const size = getSampleCount(0.05);
     const seam = Float64Array.of(
       ...samples.slice(-size),
@@ -114,7 +114,7 @@ describe.each(decodedTones)("$file", (tone) => {
     expect(measurePeak(residual)).toBeLessThan(convertDbToAmplitude(-80));
   });
 
-  it("has over 75% of its energy between 500 Hz and 4 kHz", () => {
+  test("has over 75% of its energy between 500 Hz and 4 kHz", () => {
     const bandRatio =
       measureEnergyRatioAbove(samples, 500) -
       measureEnergyRatioAbove(samples, 4000);

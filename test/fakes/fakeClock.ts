@@ -29,7 +29,7 @@ export function createFakeClock(now = START_TIME, timeZone = "Europe/Berlin") {
     },
 
     /** Lets time pass, and runs each timer at its due time. */
-    advance(durationMs) {
+    advanceTime(durationMs) {
       const endMs = monotonicMs + durationMs;
       for (
         let timer = findDueTimer(endMs);

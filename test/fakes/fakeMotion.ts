@@ -57,7 +57,7 @@ export function createFakeMotion(clock) {
       let previousTimeMs = samples[0].t - SAMPLE_INTERVAL_MS;
       for (const sample of samples) {
         restartStillTimer();
-        clock.advance(sample.t - previousTimeMs);
+        clock.advanceTime(sample.t - previousTimeMs);
         previousTimeMs = sample.t;
         emitSample(sample);
         await flushPromises();

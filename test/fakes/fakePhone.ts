@@ -81,7 +81,7 @@ export function createFakePhone(options?: FakeServicesOptions) {
         const nextMs = Math.min(scheduler.getNextTriggerMs() ?? endMs, endMs);
         clock.advanceWithoutTimers(nextMs - clock.getNowMs());
         await phone.fireDueTriggers();
-        clock.advance(0);
+        clock.advanceTime(0);
         await flushPromises();
       }
     },
@@ -89,7 +89,7 @@ export function createFakePhone(options?: FakeServicesOptions) {
     async runTimers(durationMs) {
       const endMs = clock.getMonotonicMs() + durationMs;
       while (clock.getMonotonicMs() < endMs) {
-        clock.advance(
+        clock.advanceTime(
           Math.min(endMs - clock.getMonotonicMs(), TIMER_RESOLUTION_MS),
         );
         await flushPromises();

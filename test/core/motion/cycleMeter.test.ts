@@ -2,7 +2,7 @@ import { createStillSamples } from "../../../dev/motion/syntheticSamples";
 import { sampleWaveform } from "../../../dev/motion/waveforms";
 import { createCycleMeter } from "../../../src/core/motion/cycleMeter";
 import type { Vector } from "../../../src/core/motion/vector";
-import { createWave } from "./helpers";
+import { createWave } from "./sampleBuilders";
 
 const VERTICAL_WAVE = sampleWaveform(createWave(1, 0.2));
 const WAVE_RMS_G = 0.2 * Math.SQRT1_2;
@@ -13,7 +13,7 @@ function measureCycle(samples: Vector[]) {
   return meter.finishCycle();
 }
 
-it("measures motion along gravity as vertical", () => {
+test("measures motion along gravity as vertical", () => {
   const tilted = VERTICAL_WAVE.map(({ z }) => ({
     x: 0.6 * z,
     y: 0.8 * z,
@@ -26,7 +26,7 @@ it("measures motion along gravity as vertical", () => {
   expect(cycle.horizontalRmsG).toBeCloseTo(0);
 });
 
-it("measures motion across gravity as horizontal", () => {
+test("measures motion across gravity as horizontal", () => {
   const sideways = VERTICAL_WAVE.map(({ z }) => ({ x: z - 1, y: 0, z: 1 }));
 
   const cycle = measureCycle(sideways);
@@ -35,14 +35,14 @@ it("measures motion across gravity as horizontal", () => {
   expect(cycle.verticalRmsG).toBeCloseTo(0);
 });
 
-it("measures a 20 Hz wave as noise", () => {
+test("measures a 20 Hz wave as noise", () => {
   const cycle = measureCycle(sampleWaveform(createWave(20, 0.2)));
 
   expect(cycle.noiseRmsG).toBeGreaterThan(WAVE_RMS_G);
   expect(cycle.verticalRmsG).toBeCloseTo(0);
 });
 
-it.each([1, 4])(
+test.each([1, 4])(
   "counts the oscillations in 1 s of a %s Hz wave",
   (frequencyHz) => {
     const cycle = measureCycle(
@@ -53,11 +53,11 @@ it.each([1, 4])(
   },
 );
 
-it("retains at most the last 1000 ms", () => {
+test("retains at most the last 1000 ms", () => {
   expect(measureCycle(createStillSamples(60_000)).durationMs).toBe(1000);
 });
 
-it("starts a new cycle at finishCycle", () => {
+test("starts a new cycle at finishCycle", () => {
   const samples = createStillSamples(400);
   const meter = createCycleMeter(samples[0]);
   samples.forEach(meter.addSample);

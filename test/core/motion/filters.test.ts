@@ -7,7 +7,7 @@ import {
   createSecondDifferenceFilter,
   createVectorFilter,
 } from "../../../src/core/motion/filters";
-import { createWave } from "./helpers";
+import { createWave } from "./sampleBuilders";
 
 function measureGain(
   applyFilter: (input: number) => number,
@@ -21,11 +21,11 @@ function measureGain(
 }
 
 describe("createLowPassFilter", () => {
-  it("starts in steady state at initialValue", () => {
+  test("starts in steady state at initialValue", () => {
     expect([3, 3, 3].map(createLowPassFilter(2, 3))).toEqual([3, 3, 3]);
   });
 
-  it.each([
+  test.each([
     [0.2, 1],
     [2, Math.SQRT1_2],
     [10, 0.03],
@@ -36,33 +36,33 @@ describe("createLowPassFilter", () => {
   });
 });
 
-it("createCascadedLowPassFilter halves the cutoff frequency's amplitude", () => {
+test("createCascadedLowPassFilter halves the cutoff frequency's amplitude", () => {
   expect(measureGain(createCascadedLowPassFilter(2, 1), 2)).toBeCloseTo(0.5);
 });
 
-it("createExponentialAverage covers 63% of a change in one time constant", () => {
+test("createExponentialAverage covers 63% of a change in one time constant", () => {
   const outputs = Array(100).fill(1).map(createExponentialAverage(2000, 0));
 
   expect(outputs[99]).toBeCloseTo(0.63);
 });
 
 describe("createMedianFilter", () => {
-  it("removes a single-sample spike", () => {
+  test("removes a single-sample spike", () => {
     expect([1, 9, 1, 1].map(createMedianFilter(1))).toEqual([1, 1, 1, 1]);
   });
 
-  it("keeps a two-sample pulse", () => {
+  test("keeps a two-sample pulse", () => {
     expect([9, 9, 1, 1].map(createMedianFilter(1))).toEqual([1, 9, 9, 1]);
   });
 });
 
-it("createSecondDifferenceFilter responds only to a change of slope", () => {
+test("createSecondDifferenceFilter responds only to a change of slope", () => {
   const outputs = [1, 2, 3, 3].map(createSecondDifferenceFilter(0));
 
   expect(outputs).toEqual([1, 0, 0, -1]);
 });
 
-it("createVectorFilter filters each axis from its own initial value", () => {
+test("createVectorFilter filters each axis from its own initial value", () => {
   const applyFilter = createVectorFilter(createSecondDifferenceFilter, {
     x: 1,
     y: 2,

@@ -2,7 +2,7 @@ import { createStillSamples } from "../../../dev/motion/syntheticSamples";
 import { sampleWaveform } from "../../../dev/motion/waveforms";
 import { createMovementDetector } from "../../../src/core/motion/movementDetector";
 import type { MotionSample } from "../../../src/core/motion/types";
-import { addVibration, createWave, joinSamples } from "./helpers";
+import { addVibration, createWave, joinSamples } from "./sampleBuilders";
 
 const STILL = createStillSamples(10_000);
 const FAINT_WALK = sampleWaveform(createWave(1.5, 0.05));
@@ -14,11 +14,11 @@ function getReportedDurations(samples: MotionSample[]) {
   return durationsMs;
 }
 
-it("reports every 240 ms of a faint walk once the filter has settled", () => {
+test("reports every 240 ms of a low-amplitude walk once the filter has settled", () => {
   expect(getReportedDurations(FAINT_WALK)).toEqual(Array(39).fill(240));
 });
 
-it("stops reporting within three windows of the end of a walk", () => {
+test("stops reporting within three windows of the end of a walk", () => {
   const walkReportCount = getReportedDurations(FAINT_WALK).length;
 
   const durationsMs = getReportedDurations(joinSamples(FAINT_WALK, STILL));
@@ -26,7 +26,7 @@ it("stops reporting within three windows of the end of a walk", () => {
   expect(durationsMs.length - walkReportCount).toBeLessThanOrEqual(3);
 });
 
-it("reports nothing for a still phone with sensor noise", () => {
+test("reports nothing for a still phone with sensor noise", () => {
   const samples = STILL.map((sample, index) => ({
     ...sample,
     z: 0.95 + 0.01 * Math.sin(index ** 2),
@@ -35,7 +35,7 @@ it("reports nothing for a still phone with sensor noise", () => {
   expect(getReportedDurations(samples)).toEqual([]);
 });
 
-it.each([0.05, 0.3, 0.5])(
+test.each([0.05, 0.3, 0.5])(
   "reports nothing for %s g of vibration",
   (amplitudeG) => {
     expect(getReportedDurations(addVibration(STILL, 160, amplitudeG))).toEqual(
@@ -44,7 +44,7 @@ it.each([0.05, 0.3, 0.5])(
   },
 );
 
-it("reports a vibrating phone that is tilted upright within 1 s", () => {
+test("reports a vibrating phone that is tilted upright within 1 s", () => {
   const samples = STILL.map(({ t }) => {
     const progress = Math.min(1, Math.max(0, (t - 3000) / 1000));
     const tiltRadians = (progress * Math.PI) / 2;
@@ -54,7 +54,7 @@ it("reports a vibrating phone that is tilted upright within 1 s", () => {
   expect(getReportedDurations(addVibration(samples, 170, 0.1))).not.toEqual([]);
 });
 
-it("reports a vibrating phone that is carried on a walk", () => {
+test("reports a vibrating phone that is carried on a walk", () => {
   const walk = sampleWaveform(createWave(1.6, 0.2));
 
   expect(getReportedDurations(addVibration(walk, 170, 0.3))).not.toEqual([]);

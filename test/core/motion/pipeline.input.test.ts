@@ -6,13 +6,13 @@ import {
   type Waveform,
 } from "../../../dev/motion/waveforms";
 import type { MotionSample } from "../../../src/core/motion/types";
+import { runPipeline } from "./runPipeline";
 import {
   createHeelStrikes,
   createSamples,
   createWave,
-  runPipeline,
   shiftSamples,
-} from "./helpers";
+} from "./sampleBuilders";
 
 function sampleWithJitter(waveform: Waveform, rateHz: number) {
   const padded = concatenateWaveforms(createPause(1000), waveform);
@@ -24,13 +24,13 @@ function sampleWithJitter(waveform: Waveform, rateHz: number) {
 }
 
 describe.each([35, 50, 100])("%s Hz input with jitter", (rateHz) => {
-  it("counts 40 heel strikes", () => {
+  test("counts 40 heel strikes", () => {
     const samples = sampleWithJitter(createHeelStrikes(40), rateHz);
 
     expect(runPipeline(samples).stepCount).toBe(40);
   });
 
-  it("penalises 2 s of 8 Hz at 1.6 g once", () => {
+  test("penalises 2 s of 8 Hz at 1.6 g once", () => {
     const samples = sampleWithJitter(createWave(8, 0.6, 2000), rateHz);
 
     expect(runPipeline(samples).shakeCount).toBe(1);
@@ -46,7 +46,7 @@ describe.each<[string, (sample: MotionSample) => MotionSample]>([
   ["a NaN timestamp", (sample) => ({ ...sample, z: 4, t: NaN })],
   ["a repeated timestamp", (sample) => ({ ...sample, z: 4 })],
 ])("interleaved samples with %s", (_, corruptSample) => {
-  it("do not change the counts of a walk", () => {
+  test("do not change the counts of a walk", () => {
     const samples = createSamples(createHeelStrikes(20)).flatMap((sample) => [
       sample,
       corruptSample(sample),
@@ -64,14 +64,14 @@ describe.each([
   ["forward clock jump", 1e12],
   ["backward clock jump", -3_600_000],
 ])("a %s", (_, offsetMs) => {
-  it("does not stall counting", () => {
+  test("does not stall counting", () => {
     const walk = createSamples(createHeelStrikes(10));
     const laterWalk = shiftSamples(walk, walk[walk.length - 1].t + offsetMs);
 
     expect(runPipeline([...walk, ...laterWalk]).stepCount).toBe(20);
   });
 
-  it("between alternating readings counts nothing", () => {
+  test("between alternating readings counts nothing", () => {
     const samples = createStillSamples(1000).map((sample, index) => ({
       ...sample,
       z: index % 2 === 0 ? 0.8 : 1.2,
@@ -82,7 +82,7 @@ describe.each([
   });
 });
 
-it("counts a walk after the sensor has reported only zeros", () => {
+test("counts a walk after the sensor has reported only zeros", () => {
   const zeros = createStillSamples(2000).map((sample) => ({ ...sample, z: 0 }));
   const walk = shiftSamples(createSamples(createHeelStrikes(10)), 2000);
 

@@ -3,13 +3,13 @@ import {
   createPulseTrain,
   sampleWaveform,
 } from "../../../dev/motion/waveforms";
+import { runPipeline } from "./runPipeline";
 import {
   createHeelStrikes,
   createSamples,
   createWave,
-  runPipeline,
   shiftSamples,
-} from "./helpers";
+} from "./sampleBuilders";
 
 const HARD_SHAKE = createWave(5, 2, 1000);
 
@@ -21,7 +21,7 @@ function createPulses(cycleCount: number, peakG: number) {
   });
 }
 
-it.each([
+test.each([
   [2000, 1],
   [5000, 2],
 ])("penalises %s ms of 8 Hz at 1.6 g %s time(s)", (durationMs, shakeCount) => {
@@ -30,21 +30,21 @@ it.each([
   expect(runPipeline(samples)).toMatchObject({ shakeCount, stepCount: 0 });
 });
 
-it("penalises one pulse to 2.8 g", () => {
+test("penalises one pulse to 2.8 g", () => {
   expect(runPipeline(createSamples(createPulses(1, 2.8))).shakeCount).toBe(1);
 });
 
-it("does not penalise one pulse to 2.3 g", () => {
+test("does not penalise one pulse to 2.3 g", () => {
   expect(runPipeline(createSamples(createPulses(1, 2.3))).shakeCount).toBe(0);
 });
 
-it("penalises one pulse to 2 g at shakeSensitivity 10", () => {
+test("penalises one pulse to 2 g at shakeSensitivity 10", () => {
   const samples = createSamples(createPulses(1, 2));
 
   expect(runPipeline(samples, { shakeSensitivity: 10 }).shakeCount).toBe(1);
 });
 
-it("does not penalise 2 g steps within a walk at shakeSensitivity 10", () => {
+test("does not penalise 2 g steps within a walk at shakeSensitivity 10", () => {
   const samples = createSamples(createHeelStrikes(2), createPulses(10, 2));
 
   expect(runPipeline(samples, { shakeSensitivity: 10 }).shakeCount).toBe(0);
@@ -54,23 +54,23 @@ describe("a hard shake in the middle of a walk", () => {
   const walk = createHeelStrikes(10);
   const samples = createSamples(walk, HARD_SHAKE, createPause(1000), walk);
 
-  it("is penalised", () => {
+  test("is penalised", () => {
     expect(runPipeline(samples).shakeCount).toBe(1);
   });
 
-  it("leaves the steps before and after it credited", () => {
+  test("leaves the steps before and after it credited", () => {
     expect(runPipeline(samples).stepCount).toBe(20);
   });
 });
 
-it("discards unconfirmed steps at a shake", () => {
+test("discards unconfirmed steps at a shake", () => {
   const walk = createHeelStrikes(3);
   const samples = createSamples(walk, createPulses(1, 2.8), walk);
 
   expect(runPipeline(samples).stepCount).toBe(0);
 });
 
-it("keeps suppressing penalties across a gap in the samples", () => {
+test("keeps suppressing penalties across a gap in the samples", () => {
   const shake = sampleWaveform(HARD_SHAKE);
 
   const { shakeCount } = runPipeline([...shake, ...shiftSamples(shake, 1800)]);
@@ -78,7 +78,7 @@ it("keeps suppressing penalties across a gap in the samples", () => {
   expect(shakeCount).toBe(1);
 });
 
-it("penalises a shake after a backward clock jump", () => {
+test("penalises a shake after a backward clock jump", () => {
   const shake = createSamples(HARD_SHAKE);
 
   const { shakeCount } = runPipeline([

@@ -4,18 +4,17 @@ import {
 } from "../../../dev/motion/syntheticSamples";
 import { createSineWave, sampleWaveform } from "../../../dev/motion/waveforms";
 import { createMotionPipeline } from "../../../src/core/motion/pipeline";
+import { DEFAULT_SENSITIVITY, runPipeline } from "./runPipeline";
 import {
   addVibration,
   createHeelStrikes,
   createSamples,
   createWave,
-  DEFAULT_SENSITIVITY,
   joinSamples,
-  runPipeline,
-} from "./helpers";
+} from "./sampleBuilders";
 
 describe("walking", () => {
-  it.each([0.4, 0.5, 0.6, 0.8, 1, 1.2, 1.4, 1.6, 1.8, 2])(
+  test.each([0.4, 0.5, 0.6, 0.8, 1, 1.2, 1.4, 1.6, 1.8, 2])(
     "counts 40 heel strikes at %s steps/s",
     (cadenceHz) => {
       const samples = createSamples(createHeelStrikes(40, cadenceHz));
@@ -27,7 +26,7 @@ describe("walking", () => {
     },
   );
 
-  it.each([
+  test.each([
     ["face down", 0, 0, -1],
     ["upright", 0, 1, 0],
     ["on its side", -1, 0, 0],
@@ -43,7 +42,7 @@ describe("walking", () => {
     expect(runPipeline(samples).stepCount).toBe(40);
   });
 
-  it.each([
+  test.each([
     [1, 0.15],
     [1.4, 0.25],
     [1.6, 0.5],
@@ -59,7 +58,7 @@ describe("walking", () => {
     },
   );
 
-  it("counts at least 90% of 6-step walks separated by 1 s turns", () => {
+  test("counts at least 90% of 6-step walks separated by 1 s turns", () => {
     const turn = createStillSamples(1000).map((sample) => ({
       ...sample,
       x: 0.2 * Math.sin((Math.PI * sample.t) / 1000),
@@ -72,14 +71,14 @@ describe("walking", () => {
     expect(stepCount).toBeLessThanOrEqual(60);
   });
 
-  it("counts a limp whose intervals alternate between 500 and 800 ms", () => {
+  test("counts a limp whose intervals alternate between 500 and 800 ms", () => {
     const stride = [createHeelStrikes(1, 2), createHeelStrikes(1, 1.25)];
     const samples = createSamples(...Array(5).fill(stride).flat());
 
     expect(runPipeline(samples).stepCount).toBe(10);
   });
 
-  it("counts a walk while the phone vibrates", () => {
+  test("counts a walk while the phone vibrates", () => {
     const walk = createSamples(createHeelStrikes(40));
 
     expect(runPipeline(addVibration(walk, 170, 0.1)).stepCount).toBe(40);
@@ -87,27 +86,30 @@ describe("walking", () => {
 });
 
 describe("motion that is not walking", () => {
-  it("counts no heel strikes at 0.25 steps/s", () => {
+  test("counts no heel strikes at 0.25 steps/s", () => {
     const samples = createSamples(createHeelStrikes(40, 0.25));
 
     expect(runPipeline(samples).stepCount).toBe(0);
   });
 
-  it.each([3, 3.5, 4, 5])("counts no steps in a %s Hz wave", (frequencyHz) => {
-    const samples = createSamples(createWave(frequencyHz, 0.5));
+  test.each([3, 3.5, 4, 5])(
+    "counts no steps in a %s Hz wave",
+    (frequencyHz) => {
+      const samples = createSamples(createWave(frequencyHz, 0.5));
 
-    expect(runPipeline(samples).stepCount).toBe(0);
-  });
+      expect(runPipeline(samples).stepCount).toBe(0);
+    },
+  );
 
-  it("counts no steps when only some peaks of a 4 Hz wave reach the threshold", () => {
+  test("counts no steps when only some peaks of a 4 Hz wave reach the threshold", () => {
     expect(runPipeline(createSamples(createWave(4, 0.4))).stepCount).toBe(0);
   });
 
-  it("counts no steps when the phone is raised and lowered by 40 cm", () => {
+  test("counts no steps when the phone is raised and lowered by 40 cm", () => {
     expect(runPipeline(createSamples(createWave(1, 0.8))).stepCount).toBe(0);
   });
 
-  it.each([20, 40])("ignores %s ms taps at walking pace", (tapMs) => {
+  test.each([20, 40])("ignores %s ms taps at walking pace", (tapMs) => {
     const samples = createStillSamples(20_000).map((sample) => ({
       ...sample,
       z: sample.t % 600 < tapMs ? 1.8 : 1,
@@ -116,7 +118,7 @@ describe("motion that is not walking", () => {
     expect(runPipeline(samples)).toMatchObject({ stepCount: 0, shakeCount: 0 });
   });
 
-  it.each([137, 160, 170, 235])(
+  test.each([137, 160, 170, 235])(
     "ignores %s Hz vibration at the highest sensitivities",
     (frequencyHz) => {
       const samples = addVibration(
@@ -142,11 +144,11 @@ describe("motion that is not walking", () => {
 describe("latency at 1.6 steps/s", () => {
   const samples = sampleWaveform(createHeelStrikes(20, 1.6));
 
-  it("credits the first step within 3 s", () => {
+  test("credits the first step within 3 s", () => {
     expect(runPipeline(samples).creditTimesMs[0]).toBeLessThanOrEqual(3000);
   });
 
-  it("credits each later step within 350 ms of the start of its pulse", () => {
+  test("credits each later step within 350 ms of the start of its pulse", () => {
     const { creditTimesMs } = runPipeline(samples);
 
     const delaysMs = creditTimesMs.map((timeMs, index) => timeMs - index * 625);
@@ -154,7 +156,7 @@ describe("latency at 1.6 steps/s", () => {
     expect(Math.max(...delaysMs.slice(3))).toBeLessThanOrEqual(350);
   });
 
-  it("reports a candidate before its rhythm is confirmed", () => {
+  test("reports a candidate before its rhythm is confirmed", () => {
     const result = runPipeline(createSamples(createHeelStrikes(1)));
 
     expect(result).toMatchObject({ candidateCount: 1, stepCount: 0 });
@@ -162,7 +164,7 @@ describe("latency at 1.6 steps/s", () => {
 });
 
 describe("listener", () => {
-  it("receives each step as a point on the conditioned signal", () => {
+  test("receives each step as a point on the conditioned signal", () => {
     const listener = { onSignal: jest.fn(), onStep: jest.fn() };
     const pipeline = createMotionPipeline(DEFAULT_SENSITIVITY, listener);
 
@@ -174,7 +176,7 @@ describe("listener", () => {
     );
   });
 
-  it("receives gentle steps as soon as setSensitivity raises stepSensitivity", () => {
+  test("receives gentle steps as soon as setSensitivity raises stepSensitivity", () => {
     const onStep = jest.fn();
     const pipeline = createMotionPipeline(
       { ...DEFAULT_SENSITIVITY, stepSensitivity: 1 },

@@ -8,7 +8,7 @@ const TYPICAL_STEP = {
   noiseRmsG: 0.07,
 };
 
-it.each([
+test.each([
   ["a typical step", {}],
   ["a step with a swinging arm", { horizontalRmsG: 0.28 }],
   ["a firm step with strong sway", { verticalRmsG: 0.45, horizontalRmsG: 0.4 }],
@@ -16,7 +16,7 @@ it.each([
   expect(isPlausibleStep({ ...TYPICAL_STEP, ...overrides })).toBe(true);
 });
 
-it.each([
+test.each([
   ["a 3 Hz cycle", { durationMs: 340 }],
   ["two 4 Hz oscillations", { durationMs: 500, oscillationCount: 2 }],
   ["28 cm of vertical travel", { durationMs: 1000, verticalRmsG: 0.4 }],

@@ -17,7 +17,7 @@ function resampleTimes(timesMs: number[]) {
   return resampleSegments(samples).map((segment) => segment.map(({ t }) => t));
 }
 
-it("interpolates each axis linearly", () => {
+test("interpolates each axis linearly", () => {
   const [segment] = resampleSegments([
     { x: 0, y: 2, z: 4, t: 0 },
     { x: 2, y: 0, z: 8, t: 40 },
@@ -26,15 +26,15 @@ it("interpolates each axis linearly", () => {
   expect(segment[1]).toEqual({ x: 1, y: 1, z: 6, t: 20 });
 });
 
-it("emits one sample every 20 ms from uneven input", () => {
+test("emits one sample every 20 ms from uneven input", () => {
   expect(resampleTimes([5, 12, 31, 38, 90])).toEqual([[5, 25, 45, 65, 85]]);
 });
 
-it("drops repeated, reordered and NaN timestamps", () => {
+test("drops repeated, reordered and NaN timestamps", () => {
   expect(resampleTimes([0, 20, 20, 10, NaN, 40])).toEqual([[0, 20, 40]]);
 });
 
-it.each([
+test.each([
   ["a gap", 1000],
   ["a backward clock jump", -1000],
 ])("starts a new segment after %s", (_, timeMs) => {
@@ -43,6 +43,6 @@ it.each([
   expect(segments).toEqual([[0, 20], [timeMs]]);
 });
 
-it("drops a sample whose magnitude overflows", () => {
+test("drops a sample whose magnitude overflows", () => {
   expect(resampleSegments([{ x: 1e200, y: 0, z: 0, t: 0 }])).toEqual([]);
 });

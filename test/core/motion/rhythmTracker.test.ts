@@ -20,35 +20,35 @@ function getConfirmedCounts(candidates: (typeof STEP)[]) {
 }
 
 describe("before a walk", () => {
-  it("confirms four even candidates together", () => {
+  test("confirms four even candidates together", () => {
     expect(getConfirmedCounts(WALK)).toEqual([0, 0, 0, 4]);
   });
 
-  it("confirms seven uneven candidates together", () => {
+  test("confirms seven uneven candidates together", () => {
     const limp = createSteps(500, 800, 500, 800, 500, 800, 500);
 
     expect(getConfirmedCounts(limp)).toEqual([0, 0, 0, 0, 0, 0, 7]);
   });
 
-  it("confirms nothing when intervals differ by more than a factor of 2", () => {
+  test("confirms nothing when intervals differ by more than a factor of 2", () => {
     const irregular = createSteps(400, 900, 400, 900, 400, 900, 400, 900);
 
     expect(Math.max(...getConfirmedCounts(irregular))).toBe(0);
   });
 
-  it("includes a slower first step", () => {
+  test("includes a slower first step", () => {
     const candidates = createSteps(0, 900, 600, 600, 600);
 
     expect(getConfirmedCounts(candidates)).toEqual([0, 0, 0, 0, 5]);
   });
 
-  it("excludes a peak long before the first step", () => {
+  test("excludes a peak long before the first step", () => {
     const candidates = createSteps(0, 2000, 600, 600, 600);
 
     expect(getConfirmedCounts(candidates)).toEqual([0, 0, 0, 0, 4]);
   });
 
-  it("restarts with an implausible candidate as the first step", () => {
+  test("restarts with an implausible candidate as the first step", () => {
     const candidates = [STEP, IMPLAUSIBLE, ...WALK];
 
     expect(getConfirmedCounts(candidates)).toEqual([0, 0, 0, 0, 0, 5]);
@@ -60,35 +60,35 @@ describe("during a walk", () => {
     return getConfirmedCounts([...WALK, ...candidates]).slice(WALK.length);
   }
 
-  it("confirms each candidate as it comes", () => {
+  test("confirms each candidate immediately", () => {
     expect(getCountsAfterWalk(STEP, STEP)).toEqual([1, 1]);
   });
 
-  it("keeps the rhythm through a 3300 ms pause", () => {
+  test("keeps the rhythm through a 3300 ms pause", () => {
     expect(getCountsAfterWalk(...createSteps(3300))).toEqual([1]);
   });
 
-  it("ends the rhythm after a 3400 ms pause", () => {
+  test("ends the rhythm after a 3400 ms pause", () => {
     expect(getCountsAfterWalk(...createSteps(3400))).toEqual([0]);
   });
 
-  it("defers three implausible candidates until a clear step", () => {
+  test("defers three implausible candidates until a plausible step", () => {
     const counts = getCountsAfterWalk(...Array(3).fill(IMPLAUSIBLE), STEP);
 
     expect(counts).toEqual([0, 0, 0, 4]);
   });
 
-  it("ends the rhythm at the fourth implausible candidate", () => {
+  test("ends the rhythm at the fourth implausible candidate", () => {
     const counts = getCountsAfterWalk(...Array(4).fill(IMPLAUSIBLE), STEP);
 
     expect(counts).toEqual([0, 0, 0, 0, 0]);
   });
 
-  it("defers a weak peak until a clear step", () => {
+  test("defers a weak peak until a plausible step", () => {
     expect(getCountsAfterWalk(WEAK, STEP)).toEqual([0, 2]);
   });
 
-  it("does not defer a weak peak that repeats on the same foot", () => {
+  test("does not defer a weak peak that repeats on the same foot", () => {
     expect(getCountsAfterWalk(WEAK, STEP, WEAK)).toEqual([0, 2, 1]);
   });
 });

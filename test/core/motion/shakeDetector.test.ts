@@ -4,7 +4,7 @@ import {
   getEffectiveShakeThresholdG,
 } from "../../../src/core/motion/shakeDetector";
 import { getShakeThresholdG } from "../../../src/core/motion/thresholds";
-import { createWave } from "./helpers";
+import { createWave } from "./sampleBuilders";
 
 function containsShake(magnitudesG: number[]) {
   const detectShake = createShakeDetector();
@@ -18,27 +18,27 @@ function createMagnitudes(frequencyHz: number, amplitudeG: number) {
 }
 
 describe("createShakeDetector", () => {
-  it("detects two consecutive samples above thresholdG", () => {
+  test("detects two consecutive samples above thresholdG", () => {
     expect(containsShake([1, 2.6, 2.6, 1])).toBe(true);
   });
 
-  it("ignores a single sample above thresholdG", () => {
+  test("ignores a single sample above thresholdG", () => {
     expect(containsShake([1, 4, 1, 1])).toBe(false);
   });
 
-  it("detects 7 peaks a second", () => {
+  test("detects 7 peaks a second", () => {
     expect(containsShake(createMagnitudes(7, 0.6))).toBe(true);
   });
 
-  it("ignores 6 peaks a second", () => {
+  test("ignores 6 peaks a second", () => {
     expect(containsShake(createMagnitudes(6, 0.6))).toBe(false);
   });
 
-  it("ignores fast peaks below 1.35 g", () => {
+  test("ignores fast peaks below 1.35 g", () => {
     expect(containsShake(createMagnitudes(8, 0.33))).toBe(false);
   });
 
-  it("ignores a fast ripple with less than 0.4 g of prominence", () => {
+  test("ignores a fast ripple with less than 0.4 g of prominence", () => {
     const ripple = createMagnitudes(8, 0.15).map((valueG) => valueG + 0.5);
 
     expect(containsShake(ripple)).toBe(false);
@@ -46,21 +46,21 @@ describe("createShakeDetector", () => {
 });
 
 describe("getEffectiveShakeThresholdG", () => {
-  it("returns the plain threshold when isWalking is false", () => {
+  test("returns the plain threshold when isWalking is false", () => {
     expect(getEffectiveShakeThresholdG(10, false)).toBe(getShakeThresholdG(10));
   });
 
-  it.each([1, 5])("ignores walking at shakeSensitivity %s", (sensitivity) => {
+  test.each([1, 5])("ignores walking at shakeSensitivity %s", (sensitivity) => {
     expect(getEffectiveShakeThresholdG(sensitivity, true)).toBe(
       getShakeThresholdG(sensitivity),
     );
   });
 
-  it("returns 2.25 g during a walk at shakeSensitivity 10", () => {
+  test("returns 2.25 g during a walk at shakeSensitivity 10", () => {
     expect(getEffectiveShakeThresholdG(10, true)).toBeCloseTo(2.25);
   });
 
-  it("never rises with shakeSensitivity during a walk", () => {
+  test("never rises with shakeSensitivity during a walk", () => {
     const thresholdsG = Array.from({ length: 10 }, (_, index) =>
       getEffectiveShakeThresholdG(index + 1, true),
     );

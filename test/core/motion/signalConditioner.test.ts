@@ -1,7 +1,7 @@
 import { sampleWaveform, type Waveform } from "../../../dev/motion/waveforms";
 import { createSignalConditioner } from "../../../src/core/motion/signalConditioner";
 import { getStepThresholdG } from "../../../src/core/motion/thresholds";
-import { createWave } from "./helpers";
+import { createWave } from "./sampleBuilders";
 
 function getSettledPeakG(waveform: Waveform, stepSensitivity = 5) {
   const conditionSignal = createSignalConditioner();
@@ -11,31 +11,31 @@ function getSettledPeakG(waveform: Waveform, stepSensitivity = 5) {
   return Math.max(...signalG.slice(signalG.length / 2));
 }
 
-it("amplifies a 0.1 g step above the default threshold", () => {
+test("amplifies a 0.1 g step above the default threshold", () => {
   const peakG = getSettledPeakG(createWave(1.5, 0.1));
 
   expect(peakG).toBeGreaterThan(getStepThresholdG(5));
 });
 
-it("leaves a 0.1 g step below the threshold at stepSensitivity 1", () => {
+test("leaves a 0.1 g step below the threshold at stepSensitivity 1", () => {
   const peakG = getSettledPeakG(createWave(1.5, 0.1), 1);
 
   expect(peakG).toBeLessThan(getStepThresholdG(1));
 });
 
-it("applies the same gain at stepSensitivity 5 and 10", () => {
+test("applies the same gain at stepSensitivity 5 and 10", () => {
   const wave = createWave(1.5, 0.1);
 
   expect(getSettledPeakG(wave, 10)).toBe(getSettledPeakG(wave, 5));
 });
 
-it("attenuates 0.5 g at 10 Hz below the lowest threshold", () => {
+test("attenuates 0.5 g at 10 Hz below the lowest threshold", () => {
   const peakG = getSettledPeakG(createWave(10, 0.5));
 
   expect(peakG).toBeLessThan(getStepThresholdG(10));
 });
 
-it("removes a constant sensor bias", () => {
+test("removes a constant sensor bias", () => {
   const bias = { durationMs: 10_000, getAccelerationG: () => 0.08 };
 
   expect(getSettledPeakG(bias)).toBeCloseTo(1);

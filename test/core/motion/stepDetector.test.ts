@@ -4,7 +4,7 @@ import {
   type Waveform,
 } from "../../../dev/motion/waveforms";
 import { createStepDetector } from "../../../src/core/motion/stepDetector";
-import { createHeelStrikes, createSamples } from "./helpers";
+import { createHeelStrikes, createSamples } from "./sampleBuilders";
 
 function runDetector(waveforms: Waveform[], suspendedUntilMs = 0) {
   const samples = createSamples(...waveforms);
@@ -16,7 +16,7 @@ function runDetector(waveforms: Waveform[], suspendedUntilMs = 0) {
   return { ...listener, isWalking };
 }
 
-it("ignores a peak within 300 ms of the previous candidate", () => {
+test("ignores a peak within 300 ms of the previous candidate", () => {
   const strikes = createPulseTrain({
     cycleCount: 20,
     frequencyHz: 3.6,
@@ -26,23 +26,23 @@ it("ignores a peak within 300 ms of the previous candidate", () => {
   expect(runDetector([strikes]).onStepCandidate).toHaveBeenCalledTimes(10);
 });
 
-it("ignores peaks before the time given to suspendUntil", () => {
+test("ignores peaks before the time given to suspendUntil", () => {
   const { onStep } = runDetector([createHeelStrikes(10, 1)], 5000);
 
   expect(onStep).toHaveBeenCalledTimes(6);
 });
 
-it("credits 40 s at 2.5 steps/s as 2 steps/s plus the burst", () => {
+test("credits 40 s at 2.5 steps/s as 2 steps/s plus the burst", () => {
   const { onStep } = runDetector([createHeelStrikes(100, 2.5)]);
 
   expect(onStep).toHaveBeenCalledTimes(85);
 });
 
-it("returns true from isWalking after one plausible peak", () => {
+test("returns true from isWalking after one plausible peak", () => {
   expect(runDetector([createHeelStrikes(1)]).isWalking).toBe(true);
 });
 
-it("returns false from isWalking 4 s after the last step", () => {
+test("returns false from isWalking 4 s after the last step", () => {
   const { isWalking } = runDetector([createHeelStrikes(6), createPause(3000)]);
 
   expect(isWalking).toBe(false);

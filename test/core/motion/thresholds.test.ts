@@ -3,7 +3,7 @@ import {
   getStepThresholdG,
 } from "../../../src/core/motion/thresholds";
 
-it.each([
+test.each([
   [1, 1.47],
   [5, 1.35],
   [10, 1.2],
@@ -11,7 +11,7 @@ it.each([
   expect(getStepThresholdG(stepSensitivity)).toBeCloseTo(expectedG);
 });
 
-it.each([
+test.each([
   [1, 3.1],
   [5, 2.5],
   [10, 1.75],

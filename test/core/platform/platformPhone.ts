@@ -91,7 +91,7 @@ export function createPlatformPhone(
     },
     /** Returns the system alerts that became due. */
     async advanceTo(time) {
-      clock.advance(new Date(time).getTime() - clock.getNowMs());
+      clock.advanceTime(new Date(time).getTime() - clock.getNowMs());
       const alerts = deliverAlerts();
       await flushPromises();
       return alerts;

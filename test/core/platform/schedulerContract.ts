@@ -40,7 +40,7 @@ export function describeSchedulerContract(
   let clock, harness, scheduler;
 
   async function advanceTo(time) {
-    clock.advance(Date.parse(time) - clock.getNowMs());
+    clock.advanceTime(Date.parse(time) - clock.getNowMs());
     await harness.deliverDueTriggers();
   }
 

@@ -1,6 +1,6 @@
 import { parseRecording } from "../../../dev/motion/parseRecording";
 
-it.each([
+test.each([
   ["LF line endings", "t,x,y,z\n0,0.1,-0.2,1\n20,0,0,0.98\n"],
   ["CRLF line endings", "t,x,y,z\r\n0,0.1,-0.2,1\r\n20,0,0,0.98"],
   ["a byte order mark", "\uFEFFt,x,y,z\n0,0.1,-0.2,1\n20,0,0,0.98"],
@@ -14,7 +14,7 @@ it.each([
   ]);
 });
 
-it("keeps repeated timestamps and clock jumps", () => {
+test("keeps repeated timestamps and clock jumps", () => {
   const timesMs = [0, 20, 20, 40, 60, 9000, 10, 30];
   const rows = timesMs.map((timeMs) => `${timeMs},0,0,1`);
 
@@ -23,13 +23,13 @@ it("keeps repeated timestamps and clock jumps", () => {
   expect(samples.map(({ t }) => t)).toEqual(timesMs);
 });
 
-it("names the line, the value and the fix in an error", () => {
+test("names the line, the value and the fix in an error", () => {
   expect(() => parseRecording("t,x,y,z\n\n0,0,abc,1")).toThrow(
     'Line 3: y must be a finite number, received "abc". Write an unquoted decimal number such as 0.98.',
   );
 });
 
-it.each(["", "NaN", "1e999", "0x10", "1g", "1 000"])(
+test.each(["", "NaN", "1e999", "0x10", "1g", "1 000"])(
   "rejects the value %j",
   (value) => {
     expect(() => parseRecording(`t,x,y,z\n0,0,0,${value}`)).toThrow(
@@ -38,7 +38,7 @@ it.each(["", "NaN", "1e999", "0x10", "1g", "1 000"])(
   },
 );
 
-it.each([
+test.each([
   ["no content", "", /^Line 1: expected the header/],
   ["reordered columns", "x,y,z,t\n0,0,1,0", /^Line 1: .*"x,y,z,t"/],
   ["semicolons", "t;x;y;z\n0;0;0;1", /^Line 1: .*commas/],

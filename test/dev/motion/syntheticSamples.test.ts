@@ -5,7 +5,8 @@ import {
   createStillSamples,
   createWalkSamples,
 } from "../../../dev/motion/syntheticSamples";
-import { joinSamples, runPipeline } from "../../core/motion/helpers";
+import { runPipeline } from "../../core/motion/runPipeline";
+import { joinSamples } from "../../core/motion/sampleBuilders";
 
 const SENSITIVITIES = [1, 5, 10].map((level) => ({
   stepSensitivity: level,
@@ -13,17 +14,17 @@ const SENSITIVITIES = [1, 5, 10].map((level) => ({
 }));
 
 describe("createWalkSamples", () => {
-  it.each([4, 5, 7, 10, 33, 500])("credits exactly %s steps", (stepCount) => {
+  test.each([4, 5, 7, 10, 33, 500])("credits exactly %s steps", (stepCount) => {
     expect(runPipeline(createWalkSamples(stepCount)).stepCount).toBe(stepCount);
   });
 
-  it.each(SENSITIVITIES)("credits every step at %j", (sensitivity) => {
+  test.each(SENSITIVITIES)("credits every step at %j", (sensitivity) => {
     const result = runPipeline(createWalkSamples(12), sensitivity);
 
     expect(result).toMatchObject({ stepCount: 12, shakeCount: 0 });
   });
 
-  it.each([
+  test.each([
     ["nothing", []],
     ["1 s of stillness", createStillSamples(1000)],
     ["5 s of stillness", createStillSamples(5000)],
@@ -40,7 +41,7 @@ describe("createWalkSamples", () => {
 describe("createGentleWalkSamples", () => {
   const samples = createGentleWalkSamples(17);
 
-  it.each([
+  test.each([
     [1, 0],
     [5, 17],
     [10, 17],
@@ -53,7 +54,7 @@ describe("createGentleWalkSamples", () => {
     },
   );
 
-  it("reports movement when no step counts", () => {
+  test("reports movement when no step counts", () => {
     const { movementMs } = runPipeline(samples, { stepSensitivity: 1 });
 
     expect(movementMs).toBeGreaterThan(9000);
@@ -61,7 +62,7 @@ describe("createGentleWalkSamples", () => {
 });
 
 describe("createShakeSamples", () => {
-  it.each(SENSITIVITIES)(
+  test.each(SENSITIVITIES)(
     "causes one penalty and no step at %j",
     (sensitivity) => {
       const result = runPipeline(createShakeSamples(), sensitivity);
@@ -72,11 +73,11 @@ describe("createShakeSamples", () => {
 });
 
 describe("createStillSamples", () => {
-  it("returns 50 Hz samples from t = 0", () => {
+  test("returns 50 Hz samples from t = 0", () => {
     expect(createStillSamples(80).map(({ t }) => t)).toEqual([0, 20, 40, 60]);
   });
 
-  it("reports no movement", () => {
+  test("reports no movement", () => {
     expect(runPipeline(createStillSamples(5000)).movementMs).toBe(0);
   });
 });
@@ -84,11 +85,11 @@ describe("createStillSamples", () => {
 describe("createIrregularMotionSamples", () => {
   const samples = createIrregularMotionSamples(30_000);
 
-  it("reports movement throughout", () => {
+  test("reports movement throughout", () => {
     expect(runPipeline(samples).movementMs).toBeGreaterThan(29_000);
   });
 
-  it.each(SENSITIVITIES)("causes no step or penalty at %j", (sensitivity) => {
+  test.each(SENSITIVITIES)("causes no step or penalty at %j", (sensitivity) => {
     const result = runPipeline(samples, sensitivity);
 
     expect(result).toMatchObject({ stepCount: 0, shakeCount: 0 });

@@ -18,7 +18,7 @@ async function setUpPhone(alarms) {
     alarms,
     settings: buildSettings(),
   });
-  phone.clock.advance = phone.clock.advanceWithoutTimers;
+  phone.clock.advanceTime = phone.clock.advanceWithoutTimers;
   android = phone.android;
   await android.system.replaceTriggers(getAllTriggers(alarms, []));
 }

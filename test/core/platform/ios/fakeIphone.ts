@@ -60,7 +60,7 @@ export function createFakeIphone(alarmKitMode, clock = createFakeClock()) {
     setForeground: lifecycle.setForeground,
     /** Advances to this many seconds after the first ring, and returns the notifications delivered meanwhile. */
     advanceToRingSeconds(seconds) {
-      clock.advance(
+      clock.advanceTime(
         FIRST_RING_MS + seconds * millisecondsInSecond - clock.getNowMs(),
       );
       return center.deliverDueNotifications();

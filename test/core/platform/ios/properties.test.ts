@@ -21,7 +21,7 @@ const getNextOccurrenceMs = ({ alarms, time }) =>
 
 async function startNextRings(scenario) {
   const { phone, scheduler, time } = scenario;
-  phone.clock.advance(getNextOccurrenceMs(scenario) - time.nowMs);
+  phone.clock.advanceTime(getNextOccurrenceMs(scenario) - time.nowMs);
   phone.center.deliverDueNotifications();
   const rings = await scheduler.getRings();
   await scheduler.extendRings(rings);

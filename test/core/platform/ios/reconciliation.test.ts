@@ -30,6 +30,11 @@ describe("notifications", () => {
     });
   });
 
+  test("have no category, so iOS offers no Stop action", async () => {
+    const { phone } = await scheduleAlarm("denied");
+    expect(getFirstNotification(phone).ios).not.toHaveProperty("categoryId");
+  });
+
   test("use the default title when the label is empty", async () => {
     const { phone } = await scheduleAlarm("denied");
 

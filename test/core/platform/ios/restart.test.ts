@@ -19,6 +19,12 @@ describe("a new process, before replaceTriggers,", () => {
     expect(await getRingIdsAfterRestart()).toEqual([FIRST_RING_ID]);
   });
 
+  test("reports a ring whose delivered notifications were cleared", async () => {
+    phone.advanceToRingSeconds(100);
+    phone.center.delivered.clear();
+    expect(await getRingIdsAfterRestart()).toEqual([FIRST_RING_ID]);
+  });
+
   test("reports a ring that the previous process extended", async () => {
     phone.advanceToRingSeconds(10);
     await scheduler.extendRings(await scheduler.getRings());

@@ -6,11 +6,8 @@ import {
   sampleWaveform,
   type Waveform,
 } from "../../../dev/motion/waveforms";
-import { createMotionPipeline } from "../../../src/core/motion/pipeline";
 import { SAMPLE_INTERVAL_MS } from "../../../src/core/motion/thresholds";
 import type { MotionSample } from "../../../src/core/motion/types";
-
-export const DEFAULT_SENSITIVITY = { stepSensitivity: 5, shakeSensitivity: 5 };
 
 /** 200 ms pulses to 1.5 g. */
 export function createHeelStrikes(cycleCount: number, frequencyHz = 1.6) {
@@ -53,32 +50,4 @@ export function addVibration(
     const vibrationG = t % 1000 < 500 ? getAccelerationG(t + 1) : 0;
     return { x: x + vibrationG, y, z: z + vibrationG, t };
   });
-}
-
-export function runPipeline(samples: MotionSample[], sensitivity = {}) {
-  const result = {
-    stepCount: 0,
-    shakeCount: 0,
-    candidateCount: 0,
-    movementMs: 0,
-    creditTimesMs: [] as number[],
-  };
-  let timeMs = 0;
-  const pipeline = createMotionPipeline(
-    { ...DEFAULT_SENSITIVITY, ...sensitivity },
-    {
-      onStep() {
-        result.stepCount++;
-        result.creditTimesMs.push(timeMs);
-      },
-      onShake: () => result.shakeCount++,
-      onStepCandidate: () => result.candidateCount++,
-      onMovement: (durationMs) => (result.movementMs += durationMs),
-    },
-  );
-  for (const sample of samples) {
-    timeMs = sample.t;
-    pipeline.processSample(sample);
-  }
-  return result;
 }
