@@ -98,17 +98,17 @@ describe.each(decodedTones)("$file", (tone) => {
     expect(samples[0]).toBeCloseTo(0, 2);
   });
 
-  test("has no discontinuity at the loop seam", () => {
-    const size = getSampleCount(0.05);
-    const seam = Float64Array.of(
-      ...samples.slice(-size),
-      ...samples.slice(0, size),
+  test("has no discontinuity at the loop boundary", () => {
+    const sampleCount = getSampleCount(0.05);
+    const boundarySamples = Float64Array.of(
+      ...samples.slice(-sampleCount),
+      ...samples.slice(0, sampleCount),
     );
 
     // No partial reaches 11 kHz, so only a discontinuity passes this filter.
-    const residual = applyHighPass(seam, 11_000, 4).subarray(
-      size / 2,
-      -size / 2,
+    const residual = applyHighPass(boundarySamples, 11_000, 4).subarray(
+      sampleCount / 2,
+      -sampleCount / 2,
     );
 
     expect(measurePeak(residual)).toBeLessThan(convertDbToAmplitude(-80));

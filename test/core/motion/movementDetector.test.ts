@@ -4,8 +4,8 @@ import { createMovementDetector } from "../../../src/core/motion/movementDetecto
 import type { MotionSample } from "../../../src/core/motion/types";
 import { addVibration, createWave, joinSamples } from "./sampleBuilders";
 
-const STILL = createStillSamples(10_000);
-const FAINT_WALK = sampleWaveform(createWave(1.5, 0.05));
+const STILL_SAMPLES = createStillSamples(10_000);
+const LOW_AMPLITUDE_WALK = sampleWaveform(createWave(1.5, 0.05));
 
 function getReportedDurations(samples: MotionSample[]) {
   const durationsMs: number[] = [];
@@ -15,19 +15,21 @@ function getReportedDurations(samples: MotionSample[]) {
 }
 
 test("reports every 240 ms of a low-amplitude walk once the filter has settled", () => {
-  expect(getReportedDurations(FAINT_WALK)).toEqual(Array(39).fill(240));
+  expect(getReportedDurations(LOW_AMPLITUDE_WALK)).toEqual(Array(39).fill(240));
 });
 
 test("stops reporting within three windows of the end of a walk", () => {
-  const walkReportCount = getReportedDurations(FAINT_WALK).length;
+  const walkReportCount = getReportedDurations(LOW_AMPLITUDE_WALK).length;
 
-  const durationsMs = getReportedDurations(joinSamples(FAINT_WALK, STILL));
+  const durationsMs = getReportedDurations(
+    joinSamples(LOW_AMPLITUDE_WALK, STILL_SAMPLES),
+  );
 
   expect(durationsMs.length - walkReportCount).toBeLessThanOrEqual(3);
 });
 
 test("reports nothing for a still phone with sensor noise", () => {
-  const samples = STILL.map((sample, index) => ({
+  const samples = STILL_SAMPLES.map((sample, index) => ({
     ...sample,
     z: 0.95 + 0.01 * Math.sin(index ** 2),
   }));
@@ -38,14 +40,14 @@ test("reports nothing for a still phone with sensor noise", () => {
 test.each([0.05, 0.3, 0.5])(
   "reports nothing for %s g of vibration",
   (amplitudeG) => {
-    expect(getReportedDurations(addVibration(STILL, 160, amplitudeG))).toEqual(
-      [],
-    );
+    expect(
+      getReportedDurations(addVibration(STILL_SAMPLES, 160, amplitudeG)),
+    ).toEqual([]);
   },
 );
 
 test("reports a vibrating phone that is tilted upright within 1 s", () => {
-  const samples = STILL.map(({ t }) => {
+  const samples = STILL_SAMPLES.map(({ t }) => {
     const progress = Math.min(1, Math.max(0, (t - 3000) / 1000));
     const tiltRadians = (progress * Math.PI) / 2;
     return { x: 0, y: Math.sin(tiltRadians), z: Math.cos(tiltRadians), t };

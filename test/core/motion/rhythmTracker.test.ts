@@ -1,8 +1,8 @@
 import { createRhythmTracker } from "../../../src/core/motion/rhythmTracker";
 
 const STEP = { intervalMs: 600, heightG: 3, isPlausible: true };
-const IMPLAUSIBLE = { ...STEP, isPlausible: false };
-const WEAK = { ...STEP, heightG: 1.4 };
+const IMPLAUSIBLE_PEAK = { ...STEP, isPlausible: false };
+const WEAK_PEAK = { ...STEP, heightG: 1.4 };
 const WALK = [STEP, STEP, STEP, STEP];
 
 function createSteps(...intervalsMs: number[]) {
@@ -49,7 +49,7 @@ describe("before a walk", () => {
   });
 
   test("restarts with an implausible candidate as the first step", () => {
-    const candidates = [STEP, IMPLAUSIBLE, ...WALK];
+    const candidates = [STEP, IMPLAUSIBLE_PEAK, ...WALK];
 
     expect(getConfirmedCounts(candidates)).toEqual([0, 0, 0, 0, 0, 5]);
   });
@@ -73,22 +73,22 @@ describe("during a walk", () => {
   });
 
   test("defers three implausible candidates until a plausible step", () => {
-    const counts = getCountsAfterWalk(...Array(3).fill(IMPLAUSIBLE), STEP);
+    const counts = getCountsAfterWalk(...Array(3).fill(IMPLAUSIBLE_PEAK), STEP);
 
     expect(counts).toEqual([0, 0, 0, 4]);
   });
 
   test("ends the rhythm at the fourth implausible candidate", () => {
-    const counts = getCountsAfterWalk(...Array(4).fill(IMPLAUSIBLE), STEP);
+    const counts = getCountsAfterWalk(...Array(4).fill(IMPLAUSIBLE_PEAK), STEP);
 
     expect(counts).toEqual([0, 0, 0, 0, 0]);
   });
 
-  test("defers a weak peak until a plausible step", () => {
-    expect(getCountsAfterWalk(WEAK, STEP)).toEqual([0, 2]);
+  test("defers a weak peak until a step of normal height", () => {
+    expect(getCountsAfterWalk(WEAK_PEAK, STEP)).toEqual([0, 2]);
   });
 
   test("does not defer a weak peak that repeats on the same foot", () => {
-    expect(getCountsAfterWalk(WEAK, STEP, WEAK)).toEqual([0, 2, 1]);
+    expect(getCountsAfterWalk(WEAK_PEAK, STEP, WEAK_PEAK)).toEqual([0, 2, 1]);
   });
 });

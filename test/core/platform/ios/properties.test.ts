@@ -75,7 +75,7 @@ test("follows the next occurrence with a notification every 30 s for over 5 minu
     );
   }));
 
-test("never leaves out an occurrence in favour of a later one", () =>
+test("never omits an occurrence in favour of a later one", () =>
   assertProperty(1, ({ phone, scheduler, alarms, time }) => {
     const endMs = scheduler.getCoverageEndMs() ?? Infinity;
     const occurrences = alarms.flatMap((alarm) =>
