@@ -43,11 +43,14 @@ export function Row({
         canWrap && styles.wrapping,
       ]}
     >
-      <View style={styles.leading} {...textAccessibility}>
+      <View
+        style={[styles.leading, !canWrap && styles.flexible]}
+        {...textAccessibility}
+      >
         {!isNarrow && <Icon name={icon} color={iconColor} />}
-        <View style={styles.text}>
+        <View style={canWrap ? styles.shrinkable : styles.flexible}>
           <View style={styles.titleLine}>
-            <Text color={titleColor} style={styles.text}>
+            <Text color={titleColor} style={styles.shrinkable}>
               {title}
             </Text>
             {titleAccessory}
@@ -78,17 +81,21 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: "wrap", alignContent: "center", columnGap: 0 },
   leading: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // Not for a wrapping row. Yoga measures a sole flexible child as 0 wide, and
+  // the parent of a growing child as full width, so it wraps never or always.
+  flexible: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
   titleLine: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    justifyContent: "space-between",
     columnGap: SPACING.sm,
   },
 });
