@@ -2,6 +2,7 @@ import { createContext, type ReactNode, useContext } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
+  useWindowDimensions,
 } from "react-native";
 
 import { type ColorName, FONTS, getMaxFontScale, TEXT_SIZES } from "./tokens";
@@ -15,7 +16,7 @@ interface TextProps extends NativeTextProps {
   weight?: keyof typeof FONTS;
   color?: ColorName;
   isCentered?: boolean;
-  /** Set inside a larger Text. Android would apply a nested lineHeight to the whole line. */
+  /** Set inside a Text of size "display" or larger, whose lineHeight and allowFontScaling it inherits. */
   isNested?: boolean;
 }
 
@@ -25,19 +26,35 @@ export function Text({
   color = "onSurface",
   isCentered,
   isNested,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
-  const maxFontScale = useContext(MaxFontScaleContext);
+  const { fontScale } = useWindowDimensions();
+  const screenMaxScale = useContext(MaxFontScaleContext);
   const { fontSize, lineHeight } = TEXT_SIZES[size];
+  const maxScale =
+    maxFontSizeMultiplier ??
+    Math.min(getMaxFontScale(fontSize), screenMaxScale);
+
+  // Native scaling would enlarge lineHeight past maxScale: Android limits only
+  // fontSize, and nested text scales the lineHeight that it inherits.
+  const usesNativeScaling = fontScale <= (isNested ? 1 : maxScale);
+  const scale = usesNativeScaling ? 1 : Math.min(fontScale, maxScale);
+
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(getMaxFontScale(fontSize), maxFontScale)}
+      allowFontScaling={usesNativeScaling}
+      maxFontSizeMultiplier={maxScale}
       {...props}
       style={[
-        !isNested && { lineHeight },
-        { fontSize, fontFamily: FONTS[weight], color: colors[color] },
+        !isNested && { lineHeight: lineHeight * scale },
+        {
+          fontSize: fontSize * scale,
+          fontFamily: FONTS[weight],
+          color: colors[color],
+        },
         isCentered && { textAlign: "center" },
         style,
       ]}
