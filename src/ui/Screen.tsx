@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type RefObject, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
@@ -12,13 +12,16 @@ import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { MAX_CONTENT_WIDTH_DP, SPACING } from "./tokens";
 import { useColors } from "./useColors";
+import { useScrollToFocusedInput } from "./useScrollToFocusedInput";
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 interface ScreenProps {
   title: string;
   onBack: () => void;
   /** Stays visible below the scrolling content and above the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -33,6 +36,9 @@ export function Screen({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  const handleScroll = useScrollToFocusedInput(scrollViewRef);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -50,7 +56,9 @@ export function Screen({
         </Text>
       </View>
       <ScrollView
-        ref={scrollRef}
+        ref={scrollViewRef}
+        onScroll={handleScroll}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           screenStyles.column,

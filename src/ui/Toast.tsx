@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, {
   type ToastConfig,
@@ -16,6 +16,8 @@ import { useColors } from "./useColors";
 const BOTTOM_OFFSET_DP = 100;
 
 export function showToast(icon: IconName, message: string): void {
+  // The library avoids the keyboard only on iOS.
+  Keyboard.dismiss();
   Toast.show({ type: "message", text1: message, props: { icon } });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, render } from "@testing-library/react-native";
 import { useState } from "react";
+import { Keyboard } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import { Dialog } from "../../src/ui/Dialog";
@@ -156,6 +157,14 @@ describe("Toast", () => {
 
     expect(getText("Saved")).toBeOnTheScreen();
     expect(getAnnouncements()).toEqual(["Saved"]);
+  });
+
+  test("dismisses the keyboard, which would cover it", () => {
+    const dismissSpy = jest.spyOn(Keyboard, "dismiss");
+
+    renderToast("Saved");
+
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
   });
 
   test("hides within 10 s", () => {
