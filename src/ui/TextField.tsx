@@ -1,5 +1,10 @@
 import { type ReactNode, type Ref, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from "react-native";
 
 import { FONTS, getMaxFontScale, TEXT_SIZES } from "./tokens";
 import { useColors } from "./useColors";
@@ -31,7 +36,8 @@ export function TextField({
     <TextInput
       maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       placeholderTextColor={colors.onSurfaceVariant}
-      cursorColor={colors.primary}
+      // Android takes the cursor and a translucent selection from the theme's colorAccent.
+      selectionColor={Platform.select({ ios: colors.primary })}
       returnKeyType="done"
       {...props}
       onFocus={(event) => {
