@@ -72,7 +72,12 @@ export function AppNavigator(): ReactNode {
         <Stack.Screen name="List" component={ListScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen name="TonePicker" component={TonePickerScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen
+          name="Settings"
+          component={SettingsScreen}
+          // From iOS 26, a drag anywhere goes back by default, which competes with the sliders.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen
           name="Ringing"
           component={RingingScreen}
