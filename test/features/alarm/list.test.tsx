@@ -185,7 +185,7 @@ describe("coverage notice", () => {
     await renderWithCoverageEnd("2027-01-11T09:30+01:00");
 
     expect(getText("Open Sunstep again soon")).toBeOnTheScreen();
-    expect(getText(/from Tomorrow, 09:30 on/)).toBeOnTheScreen();
+    expect(getText(/does not fit \(Tomorrow, 09:30\)/)).toBeOnTheScreen();
   });
 
   test("is absent when the next 24 hours are scheduled", async () => {
