@@ -51,7 +51,7 @@ test.describe(() => {
   test.use({ viewport: { width: 1280, height: 900 } });
 
   test("the control panel has no serious axe violation", async ({ phone }) => {
-    await phone.launch();
+    await phone.launchApp();
 
     expect(await getSeriousViolations(phone, "main")).toEqual([]);
   });

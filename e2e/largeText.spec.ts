@@ -23,7 +23,7 @@ for (const { hasSystemBars, ...viewport } of DEVICES) {
     test("a ring with the longest values needs no scrolling", async ({
       phone,
     }) => {
-      await phone.launch({
+      await phone.launchApp({
         ...createRingingSeed({
           label: LONGEST_LABEL,
           stepsCounted: 120,
@@ -41,7 +41,7 @@ for (const { hasSystemBars, ...viewport } of DEVICES) {
     });
 
     test("the hold fallback needs no scrolling", async ({ phone }) => {
-      await phone.launch({
+      await phone.launchApp({
         ...createRingingSeed(),
         preview: { hasSystemBars, isSensorAvailable: false },
       });

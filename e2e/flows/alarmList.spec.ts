@@ -7,13 +7,13 @@ const SWIPE = { x: -140 };
 const SHORT_SWIPE = { x: -40 };
 
 test.describe("with one alarm", () => {
-  test.beforeEach(({ phone }) => phone.launch({ alarms: [EXAM_ALARM] }));
+  test.beforeEach(({ phone }) => phone.launchApp({ alarms: [EXAM_ALARM] }));
 
   test("an alarm that is switched off does not ring", async ({
     phone,
     panel,
   }) => {
-    await phone.tap(phone.getAlarmSwitch("07:00"));
+    await phone.tapElement(phone.getAlarmSwitch("07:00"));
     await phone.advanceClockTo(getTimestamp("Mon", "07:00"));
 
     await expect(phone.getByText("All alarms are off")).toBeVisible();
@@ -21,7 +21,7 @@ test.describe("with one alarm", () => {
   });
 
   test("a confirmed swipe deletes the alarm", async ({ phone, touch }) => {
-    await touch.drag(phone.getAlarmRow("07:00"), SWIPE);
+    await touch.dragElement(phone.getAlarmRow("07:00"), SWIPE);
     await phone.tapButton("Delete");
 
     await expect(phone.getByText("No alarms yet")).toBeVisible();
@@ -35,7 +35,7 @@ test.describe("with one alarm", () => {
     const row = phone.getAlarmRow("07:00");
     const expectedBox = await row.boundingBox();
 
-    await touch.fling(row, SWIPE);
+    await touch.flingElement(row, SWIPE);
     await phone.tapButton("Cancel");
 
     await expect(phone.getByRole("button", "Cancel")).toBeHidden();
@@ -46,7 +46,7 @@ test.describe("with one alarm", () => {
     phone,
     touch,
   }) => {
-    await touch.drag(phone.getAlarmRow("07:00"), SHORT_SWIPE);
+    await touch.dragElement(phone.getAlarmRow("07:00"), SHORT_SWIPE);
 
     await expect(phone.getByRole("heading")).toHaveText(["Alarms"]);
   });
@@ -55,7 +55,7 @@ test.describe("with one alarm", () => {
     phone,
     touch,
   }) => {
-    await touch.drag(phone.getAlarmSwitch("07:00"), SWIPE);
+    await touch.dragElement(phone.getAlarmSwitch("07:00"), SWIPE);
     await phone.tapButton("Cancel");
 
     await expect(phone.getAlarmSwitch("07:00")).toBeChecked();
@@ -69,22 +69,22 @@ test.describe("with one alarm", () => {
 });
 
 test("switching an alarm on shows when it rings", async ({ phone }) => {
-  await phone.launch({ alarms: [{ ...EXAM_ALARM, enabled: false }] });
+  await phone.launchApp({ alarms: [{ ...EXAM_ALARM, enabled: false }] });
 
-  await phone.tap(phone.getAlarmSwitch("07:00"));
+  await phone.tapElement(phone.getAlarmSwitch("07:00"));
 
   await expect(phone.getAlert("Rings in 7 h 12 min")).toBeVisible();
 });
 
 test("a vertical drag on a row scrolls the list", async ({ phone, touch }) => {
-  await phone.launch({
+  await phone.launchApp({
     alarms: [4, 5, 6, 7, 8, 9].map((hour) =>
       buildAlarm({ id: `alarm-${hour}`, hour, label: "Work" }),
     ),
   });
   await expect(phone.getAlarmRow("09:00")).not.toBeInViewport();
 
-  await touch.drag(phone.getAlarmRow("06:00"), { y: -400 });
+  await touch.dragElement(phone.getAlarmRow("06:00"), { y: -400 });
 
   await expect(phone.getAlarmRow("09:00")).toBeInViewport();
 });
@@ -93,7 +93,7 @@ test("granting notifications schedules an alarm that was blocked", async ({
   phone,
   panel,
 }) => {
-  await phone.launch({
+  await phone.launchApp({
     alarms: [EXAM_ALARM],
     preview: { permissions: { notifications: "denied" } },
   });

@@ -4,12 +4,12 @@ import { EXAM_ALARM } from "../support/seedData";
 const LABEL_FIELD = "Why are you getting up?";
 
 test("Save adds a row with the entered values", async ({ phone }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.tapButton("Add alarm");
-  await phone.tap(phone.getByRole("checkbox", "Monday"));
-  await phone.tap(phone.getByRole("checkbox", "Thursday"));
+  await phone.tapElement(phone.getByRole("checkbox", "Monday"));
+  await phone.tapElement(phone.getByRole("checkbox", "Thursday"));
   await phone.fillField(LABEL_FIELD, "Exam");
-  await phone.tap(phone.getByRole("radio", "50 steps"));
+  await phone.tapElement(phone.getByRole("radio", "50 steps"));
 
   await phone.tapButton("Save");
 
@@ -21,13 +21,13 @@ test("Save adds a row with the entered values", async ({ phone }) => {
 
 test.describe("with an existing alarm", () => {
   test.beforeEach(async ({ phone }) => {
-    await phone.launch({ alarms: [EXAM_ALARM] });
-    await phone.tap(phone.getAlarmRow("07:00"));
+    await phone.launchApp({ alarms: [EXAM_ALARM] });
+    await phone.tapElement(phone.getAlarmRow("07:00"));
   });
 
   test("Save changes only the edited fields", async ({ phone }) => {
     await phone.fillField(LABEL_FIELD, "Flight");
-    await phone.tap(phone.getByRole("switch", "Evil Mode"));
+    await phone.tapElement(phone.getByRole("switch", "Evil Mode"));
 
     await phone.tapButton("Save");
 
@@ -64,7 +64,7 @@ test.describe("with an existing alarm", () => {
   test("a held stepper repeats up to its maximum", async ({ phone, touch }) => {
     const button = phone.getByRole("button", "Increase Max snoozes");
 
-    await touch.press(button);
+    await touch.pressElement(button);
     await phone.runClock(3_000);
 
     await expect(phone.getByRole("textbox", "Max snoozes")).toHaveValue("10");
@@ -73,10 +73,12 @@ test.describe("with an existing alarm", () => {
 
   test("a released stepper stops repeating", async ({ phone, touch }) => {
     const field = phone.getByRole("textbox", "Steps to stop");
-    await touch.press(phone.getByRole("button", "Increase Steps to stop"));
+    await touch.pressElement(
+      phone.getByRole("button", "Increase Steps to stop"),
+    );
     await phone.runClock(1_000);
 
-    await touch.release();
+    await touch.releasePointer();
     const releasedValue = await field.inputValue();
     await phone.runClock(1_000);
 
@@ -85,7 +87,7 @@ test.describe("with an existing alarm", () => {
   });
 
   test("typing replaces a tapped stepper value", async ({ page, phone }) => {
-    await phone.tap(phone.getByRole("textbox", "Steps to stop"));
+    await phone.tapElement(phone.getByRole("textbox", "Steps to stop"));
 
     await page.keyboard.type("137");
     await phone.tapButton("Save");
@@ -106,7 +108,7 @@ test.describe("with an existing alarm", () => {
 
   test("the next ring plays the chosen tone", async ({ phone, panel }) => {
     await phone.tapButton("Tone · First Light");
-    await phone.tap(phone.getByRole("radio", "Bugle Call"));
+    await phone.tapElement(phone.getByRole("radio", "Bugle Call"));
     await phone.tapButton("Back");
     await phone.tapButton("Save");
 

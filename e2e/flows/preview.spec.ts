@@ -2,7 +2,7 @@ import { expect, test } from "../support/fixtures";
 import { createRingingSeed, EXAM_ALARM } from "../support/seedData";
 
 test("a replayed recording dismisses the alarm", async ({ phone, panel }) => {
-  await phone.launch(createRingingSeed({ targetSteps: 10 }));
+  await phone.launchApp(createRingingSeed({ targetSteps: 10 }));
 
   await panel.replayWalk(12);
   await phone.runClockUntilVisible(phone.getByText("Good morning"));
@@ -14,7 +14,7 @@ test("the error for a malformed recording names the line", async ({
   phone,
   panel,
 }) => {
-  await phone.launch();
+  await phone.launchApp();
   await panel.toggleExpanded();
 
   await panel.replayRecording("malformed.csv", "t,x,y,z\n0,0,0,1\n20,0,abc,1");
@@ -29,7 +29,7 @@ test("at phone width the app fills the window and the panel is collapsed", async
   phone,
   panel,
 }) => {
-  await phone.launch();
+  await phone.launchApp();
 
   expect(await page.getByRole("main").boundingBox()).toEqual({
     x: 0,
@@ -41,7 +41,7 @@ test("at phone width the app fills the window and the panel is collapsed", async
 
 test.describe("in a wide window", () => {
   test.use({ viewport: { width: 1280, height: 720 }, isMobile: false });
-  test.beforeEach(({ phone }) => phone.launch({ alarms: [EXAM_ALARM] }));
+  test.beforeEach(({ phone }) => phone.launchApp({ alarms: [EXAM_ALARM] }));
 
   test("the panel is open beside the phone", async ({ page }) => {
     const phoneBox = (await page.getByRole("main").boundingBox())!;
@@ -55,7 +55,7 @@ test.describe("in a wide window", () => {
   });
 
   test("a dialog stays inside the phone", async ({ page, phone, touch }) => {
-    await touch.fling(phone.getAlarmRow("07:00"), { x: -140 });
+    await touch.flingElement(phone.getAlarmRow("07:00"), { x: -140 });
 
     expect(await page.getByRole("dialog").boundingBox()).toEqual(
       await page.getByRole("main").boundingBox(),

@@ -5,7 +5,10 @@ test.describe("after a storage failure", () => {
   test.use({ expectedError: /Simulated (read|write) failure/ });
 
   test("the alarms return once reads succeed", async ({ phone, panel }) => {
-    await phone.launch({ alarms: [EXAM_ALARM], preview: { failsReads: true } });
+    await phone.launchApp({
+      alarms: [EXAM_ALARM],
+      preview: { failsReads: true },
+    });
     await phone.tapButton("Retry");
     await expect(phone.getByText("Could not load your alarms")).toBeVisible();
 
@@ -15,7 +18,7 @@ test.describe("after a storage failure", () => {
   });
 
   test("a second Save stores the same draft", async ({ phone, panel }) => {
-    await phone.launch({ preview: { failsWrites: true } });
+    await phone.launchApp({ preview: { failsWrites: true } });
     await phone.tapButton("Add alarm");
     await phone.fillField("Why are you getting up?", "Exam");
     await phone.tapButton("Save");
@@ -33,7 +36,7 @@ test.describe("after a render error", () => {
   test.use({ expectedError: /has no UTC offset/ });
 
   test("Try again shows the list", async ({ phone, panel }) => {
-    await phone.launch({ alarms: [EXAM_ALARM], preview });
+    await phone.launchApp({ alarms: [EXAM_ALARM], preview });
     await panel.toggleOption("Unknown time zone");
 
     await phone.tapButton("Try again");
@@ -42,7 +45,10 @@ test.describe("after a render error", () => {
   });
 
   test("a walk still stops the ring", async ({ phone, panel }) => {
-    await phone.launch({ ...createRingingSeed({ stepsCounted: 35 }), preview });
+    await phone.launchApp({
+      ...createRingingSeed({ stepsCounted: 35 }),
+      preview,
+    });
     await expect(panel.getReading("Speaker")).toContainText("first-light");
 
     await panel.tapButton("Walk");

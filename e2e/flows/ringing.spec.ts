@@ -6,7 +6,7 @@ import {
 } from "../support/seedData";
 
 test("an alarm rings at its time", async ({ phone, panel }) => {
-  await phone.launch({ alarms: [EXAM_ALARM] });
+  await phone.launchApp({ alarms: [EXAM_ALARM] });
 
   await phone.advanceClockTo(getTimestamp("Mon", "07:00"));
 
@@ -16,8 +16,8 @@ test("an alarm rings at its time", async ({ phone, panel }) => {
 });
 
 test("a ring replaces an open dialog", async ({ phone, touch }) => {
-  await phone.launch({ alarms: [EXAM_ALARM] });
-  await touch.fling(phone.getAlarmRow("07:00"), { x: -140 });
+  await phone.launchApp({ alarms: [EXAM_ALARM] });
+  await touch.flingElement(phone.getAlarmRow("07:00"), { x: -140 });
   await expect(phone.getByText("Delete the 07:00 alarm?")).toBeVisible();
 
   await phone.advanceClockTo(getTimestamp("Mon", "07:00"));
@@ -26,7 +26,7 @@ test("a ring replaces an open dialog", async ({ phone, touch }) => {
 });
 
 test("a shake raises the target by 10", async ({ phone, panel }) => {
-  await phone.launch(createRingingSeed());
+  await phone.launchApp(createRingingSeed());
 
   await panel.tapButton("Shake");
   await phone.runClockUntilVisible(
@@ -40,7 +40,7 @@ test("a completed walk stops the tone and returns to the list", async ({
   phone,
   panel,
 }) => {
-  await phone.launch(createRingingSeed({ targetSteps: 10 }));
+  await phone.launchApp(createRingingSeed({ targetSteps: 10 }));
 
   await panel.walkUntilDismissed();
   await expect(panel.getReading("Speaker")).toHaveText("silent");
@@ -50,10 +50,10 @@ test("a completed walk stops the tone and returns to the list", async ({
 });
 
 test("the history has the walk after a restart", async ({ phone, panel }) => {
-  await phone.launch(createRingingSeed({ stepsCounted: 35 }));
+  await phone.launchApp(createRingingSeed({ stepsCounted: 35 }));
   await panel.walkUntilDismissed();
 
-  await phone.restart();
+  await phone.restartApp();
   await phone.tapButton("Settings");
 
   await expect(phone.getByText("Today, 07:00")).toBeVisible();
@@ -66,12 +66,12 @@ test("a restart during a ring keeps the step count", async ({
   phone,
   panel,
 }) => {
-  await phone.launch(createRingingSeed());
+  await phone.launchApp(createRingingSeed());
   await panel.replayWalk(8);
   await phone.runClock(7_000);
   const expectedCount = await phone.getByText(/^[1-9] \/ 40$/).innerText();
 
-  await phone.restart();
+  await phone.restartApp();
 
   await expect(phone.getByText(expectedCount)).toBeVisible();
   await expect(panel.getReading("Speaker")).toContainText("first-light");
@@ -81,7 +81,7 @@ test("a snoozed alarm rings again with its count reset", async ({
   phone,
   panel,
 }) => {
-  await phone.launch(createRingingSeed({ stepsCounted: 12 }));
+  await phone.launchApp(createRingingSeed({ stepsCounted: 12 }));
   await phone.tapButton("Snooze · 3 left");
   await expect(panel.getReading("Speaker")).toHaveText("silent");
 
@@ -94,11 +94,13 @@ test("a snoozed alarm rings again with its count reset", async ({
 
 test.describe("without a motion sensor", () => {
   test.beforeEach(async ({ phone, touch }) => {
-    await phone.launch({
+    await phone.launchApp({
       ...createRingingSeed(),
       preview: { isSensorAvailable: false },
     });
-    await touch.press(phone.getByRole("button", "Hold for 60 seconds to stop"));
+    await touch.pressElement(
+      phone.getByRole("button", "Hold for 60 seconds to stop"),
+    );
     await phone.runClockUntilVisible(phone.getByText("keep holding"));
   });
 
@@ -116,13 +118,13 @@ test.describe("without a motion sensor", () => {
     await page.clock.fastForward(20_000);
     await expect(phone.getByText("40 s")).toBeVisible();
 
-    await touch.release();
+    await touch.releasePointer();
 
     await expect(phone.getByText("60 s")).toBeVisible();
   });
 
   test("a finger that drifts keeps the hold", async ({ phone, touch }) => {
-    await touch.move({ x: 30, y: -20 });
+    await touch.movePointer({ x: 30, y: -20 });
 
     await expect(phone.getByText("keep holding")).toBeVisible();
   });

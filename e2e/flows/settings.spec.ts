@@ -4,7 +4,7 @@ import { expect, test } from "../support/fixtures";
 const SLIDER_DRAG_PX = 170;
 
 test.beforeEach(async ({ phone }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.tapButton("Settings");
 });
 
@@ -18,8 +18,8 @@ for (const [name, x, expectedValue] of [
   }) => {
     const slider = phone.getByRole("slider", name);
 
-    await touch.drag(slider, { x });
-    await phone.restart();
+    await touch.dragElement(slider, { x });
+    await phone.restartApp();
     await phone.tapButton("Settings");
 
     await expect(slider).toHaveAttribute("aria-valuenow", expectedValue);

@@ -6,7 +6,7 @@ const VISIBLE_ITEM_COUNT = 3;
 
 /** Opens the Editor of a 19:30 alarm, and returns the height of a wheel item. */
 async function openEditor(phone: Phone, uses24HourClock: boolean) {
-  await phone.launch({
+  await phone.launchApp({
     alarms: [{ ...EXAM_ALARM, hour: 19, minute: 30 }],
     preview: { uses24HourClock },
   });
@@ -40,7 +40,7 @@ test.describe("on a 24-hour phone", () => {
   });
 
   test("a drag snaps to the nearest item", async ({ phone, touch }) => {
-    await touch.drag(phone.getByRole("slider", "Hour"), {
+    await touch.dragElement(phone.getByRole("slider", "Hour"), {
       y: 3.3 * itemHeight,
     });
 
@@ -53,7 +53,7 @@ test.describe("on a 24-hour phone", () => {
   }) => {
     const wheel = phone.getByRole("slider", "Minute");
 
-    await touch.fling(wheel, { y: -2 * itemHeight });
+    await touch.flingElement(wheel, { y: -2 * itemHeight });
 
     const minute = (await wheel.getAttribute("aria-valuetext"))!;
     expect(Number(minute)).toBeGreaterThan(33);
@@ -61,15 +61,17 @@ test.describe("on a 24-hour phone", () => {
   });
 
   test("a tap selects the adjacent item", async ({ phone, touch }) => {
-    await touch.tap(phone.getByRole("slider", "Minute"), { y: -itemHeight });
+    await touch.tapElement(phone.getByRole("slider", "Minute"), {
+      y: -itemHeight,
+    });
 
     await expectSelection(phone, "Minute", "29");
   });
 
   test("a typed time is saved", async ({ page, phone }) => {
-    await phone.tap(phone.getByRole("slider", "Hour"));
+    await phone.tapElement(phone.getByRole("slider", "Hour"));
     await page.keyboard.type("6");
-    await phone.tap(phone.getByRole("slider", "Minute"));
+    await phone.tapElement(phone.getByRole("slider", "Minute"));
     await page.keyboard.type("05");
 
     await phone.tapButton("Save");
@@ -78,7 +80,7 @@ test.describe("on a 24-hour phone", () => {
   });
 
   test("a typed hour of 24 blocks Save", async ({ page, phone }) => {
-    await phone.tap(phone.getByRole("slider", "Hour"));
+    await phone.tapElement(phone.getByRole("slider", "Hour"));
     await page.keyboard.type("24");
 
     await phone.tapButton("Save");
@@ -100,7 +102,9 @@ test.describe("on a 12-hour phone", () => {
   });
 
   test("the hour wheel wraps from 1 to 12", async ({ phone, touch }) => {
-    await touch.drag(phone.getByRole("slider", "Hour"), { y: 8 * itemHeight });
+    await touch.dragElement(phone.getByRole("slider", "Hour"), {
+      y: 8 * itemHeight,
+    });
 
     await expectSelection(phone, "Hour", "11");
   });
@@ -109,7 +113,7 @@ test.describe("on a 12-hour phone", () => {
     phone,
     touch,
   }) => {
-    await touch.fling(phone.getByRole("slider", "AM or PM"), {
+    await touch.flingElement(phone.getByRole("slider", "AM or PM"), {
       y: 2 * itemHeight,
     });
 
@@ -121,9 +125,11 @@ test.describe("on a 12-hour phone", () => {
     phone,
     touch,
   }) => {
-    await phone.tap(phone.getByRole("slider", "Hour"));
+    await phone.tapElement(phone.getByRole("slider", "Hour"));
     await page.keyboard.type("12");
-    await touch.tap(phone.getByRole("slider", "AM or PM"), { y: -itemHeight });
+    await touch.tapElement(phone.getByRole("slider", "AM or PM"), {
+      y: -itemHeight,
+    });
 
     await phone.tapButton("Save");
 
@@ -135,7 +141,7 @@ test.describe("on a 12-hour phone", () => {
     page,
     phone,
   }) => {
-    await phone.tap(phone.getByRole("slider", "Hour"));
+    await phone.tapElement(phone.getByRole("slider", "Hour"));
 
     await page.keyboard.type("13");
 

@@ -9,7 +9,7 @@ import {
 const alarms = [SHORT_WALK_ALARM];
 
 test.describe("Sunday", () => {
-  test.beforeEach(({ phone }) => phone.launch({ alarms }));
+  test.beforeEach(({ phone }) => phone.launchApp({ alarms }));
 
   test("the list and Settings show that the alarm will ring", async ({
     phone,
@@ -30,7 +30,7 @@ test.describe("Sunday", () => {
     phone,
     panel,
   }) => {
-    await phone.tap(phone.getAlarmRow("07:00"));
+    await phone.tapElement(phone.getAlarmRow("07:00"));
     await phone.tapButton("Try this alarm");
 
     await panel.walkUntilDismissed();
@@ -60,7 +60,7 @@ test("Monday: the tone and vibration are reduced only during the walk", async ({
 }) => {
   const speaker = panel.getReading("Speaker");
   const vibration = panel.getReading("Vibration");
-  await phone.launch(createRingingSeed());
+  await phone.launchApp(createRingingSeed());
   await expect(speaker).toHaveText("first-light, 100%");
 
   await panel.tapButton("Walk");
@@ -83,12 +83,12 @@ test("Tuesday: Walk now cancels the snooze and keeps Wednesday", async ({
   phone,
   panel,
 }) => {
-  await phone.launch({ now: getTimestamp("Tue", "06:00"), alarms });
+  await phone.launchApp({ now: getTimestamp("Tue", "06:00"), alarms });
   await panel.tapButton("Fire next alarm");
   await phone.tapButton("Snooze · 3 left");
 
-  await phone.tap(phone.getAlarmSwitch("07:00"));
-  await phone.tap(
+  await phone.tapElement(phone.getAlarmSwitch("07:00"));
+  await phone.tapElement(
     phone.page.getByRole("dialog").getByRole("button", { name: "Walk now" }),
   );
   await panel.walkUntilDismissed();
@@ -100,7 +100,7 @@ test("Tuesday: Walk now cancels the snooze and keeps Wednesday", async ({
 
 test.describe("Wednesday, after Skip once", () => {
   test.beforeEach(async ({ phone }) => {
-    await phone.launch({ now: getTimestamp("Wed", "22:00"), alarms });
+    await phone.launchApp({ now: getTimestamp("Wed", "22:00"), alarms });
     await phone.tapButton("Skip once");
     await expect(phone.getByText("Skipping Thu 14 Jan")).toBeVisible();
   });
@@ -114,7 +114,7 @@ test.describe("Wednesday, after Skip once", () => {
   });
 
   test("Thursday is silent after a restart", async ({ phone, panel }) => {
-    await phone.restart();
+    await phone.restartApp();
 
     await phone.advanceClockTo(getTimestamp("Thu", "07:00"));
 
@@ -126,7 +126,7 @@ test.describe("Wednesday, after Skip once", () => {
     phone,
     panel,
   }) => {
-    await phone.restart();
+    await phone.restartApp();
 
     await panel.tapButton("Fire next alarm");
 
@@ -137,7 +137,7 @@ test.describe("Wednesday, after Skip once", () => {
   test("the next Thursday rings although the app stayed closed", async ({
     phone,
   }) => {
-    await phone.restart(getTimestamp("nextThu", "07:00"));
+    await phone.restartApp(getTimestamp("nextThu", "07:00"));
 
     await expect(phone.getStepProgress()).toBeVisible();
   });
@@ -145,7 +145,7 @@ test.describe("Wednesday, after Skip once", () => {
 
 test.describe("Saturday, after an hour of unanswered ringing", () => {
   test.beforeEach(async ({ phone }) => {
-    await phone.launch({
+    await phone.launchApp({
       now: getTimestamp("Fri", "23:00"),
       alarms: [buildAlarm({ repeatDays: [6], label: "Early shift" })],
     });
@@ -171,7 +171,7 @@ test.describe("Saturday, after an hour of unanswered ringing", () => {
 });
 
 test.describe("on any day", () => {
-  test.beforeEach(({ phone }) => phone.launch({ alarms }));
+  test.beforeEach(({ phone }) => phone.launchApp({ alarms }));
 
   test("times follow the 12-hour setting", async ({ phone, panel }) => {
     await panel.toggleOption("24-hour clock");

@@ -5,14 +5,18 @@ import type { Scenario } from "./scenario";
 
 const LABEL_FIELD = "Why are you getting up?";
 
-/** Returns a scenario whose `act` starts in the Editor of the only alarm. */
-function createEditorScenario({ seed, act, ...scenario }: Scenario): Scenario {
+/** Returns a scenario whose `enterState` starts in the Editor of the only alarm. */
+function createEditorScenario({
+  seed,
+  enterState,
+  ...scenario
+}: Scenario): Scenario {
   return {
     ...scenario,
     seed: { alarms: [EXAM_ALARM], ...seed },
-    async act(drivers: Drivers) {
+    async enterState(drivers: Drivers) {
       await drivers.phone.tapButton(/ alarm · /);
-      await act?.(drivers);
+      await enterState?.(drivers);
     },
   };
 }
@@ -20,7 +24,7 @@ function createEditorScenario({ seed, act, ...scenario }: Scenario): Scenario {
 export const EDITOR_SCENARIOS: Scenario[] = [
   {
     name: "editor-new",
-    act: ({ phone }) => phone.tapButton("Add alarm"),
+    enterState: ({ phone }) => phone.tapButton("Add alarm"),
     expectedText: "New alarm",
   },
   createEditorScenario({
@@ -49,15 +53,15 @@ export const EDITOR_SCENARIOS: Scenario[] = [
   }),
   createEditorScenario({
     name: "editor-time-error",
-    async act({ phone }) {
-      await phone.tap(phone.getByRole("slider", "Minute"));
+    async enterState({ phone }) {
+      await phone.tapElement(phone.getByRole("slider", "Minute"));
       await phone.fillField("Minute", "75");
     },
     expectedText: "Choose a minute between 0 and 59",
   }),
   createEditorScenario({
     name: "editor-field-errors",
-    async act({ phone }) {
+    async enterState({ phone }) {
       await phone.fillField(LABEL_FIELD, `${LONGEST_LABEL}s`);
       await phone.fillField("Steps to stop", "7");
       await phone.fillField("Snooze length", "45");
@@ -68,14 +72,14 @@ export const EDITOR_SCENARIOS: Scenario[] = [
   createEditorScenario({
     name: "editor-save-failed",
     seed: { preview: { failsWrites: true } },
-    act: ({ phone }) => phone.tapButton("Save"),
+    enterState: ({ phone }) => phone.tapButton("Save"),
     expectedText: "Could not save, try again",
     expectedError: /Simulated write failure/,
   }),
   createEditorScenario({
     name: "editor-discard-dialog",
-    async act({ phone }) {
-      await phone.tap(phone.getByRole("checkbox", "Saturday"));
+    async enterState({ phone }) {
+      await phone.tapElement(phone.getByRole("checkbox", "Saturday"));
       await phone.tapButton("Back");
     },
     expectedText: "Discard your changes?",
@@ -83,14 +87,14 @@ export const EDITOR_SCENARIOS: Scenario[] = [
   createEditorScenario({
     name: "editor-delete-dialog",
     seed: { alarms: [{ ...EXAM_ALARM, label: LONGEST_LABEL }] },
-    act: ({ phone }) => phone.tapButton("Delete alarm"),
+    enterState: ({ phone }) => phone.tapButton("Delete alarm"),
     expectedText: "Delete the 07:00 alarm?",
   }),
   createEditorScenario({
     name: "tone-picker",
-    async act({ phone }) {
+    async enterState({ phone }) {
       await phone.tapButton(/^Tone/);
-      await phone.tap(phone.getByRole("radio", "Marimba Walk"));
+      await phone.tapElement(phone.getByRole("radio", "Marimba Walk"));
     },
     expectedText: "Gentle",
     capturesAllPages: true,

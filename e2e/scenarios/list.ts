@@ -65,7 +65,7 @@ export const LIST_SCENARIOS: Scenario[] = [
   {
     name: "list-skipped",
     seed: { alarms: [EXAM_ALARM] },
-    act: ({ phone }) => phone.tapButton("Skip once"),
+    enterState: ({ phone }) => phone.tapButton("Skip once"),
     expectedText: "Skipping Mon 11 Jan",
   },
   {
@@ -80,31 +80,31 @@ export const LIST_SCENARIOS: Scenario[] = [
         }),
       ],
     },
-    act: ({ phone }) => phone.tap(phone.getAlarmSwitch("14:15")),
+    enterState: ({ phone }) => phone.tapElement(phone.getAlarmSwitch("14:15")),
     expectedText: "Once · Tomorrow",
   },
   {
     name: "list-swiped",
     seed: { alarms },
-    async act({ phone, touch }) {
-      await touch.press(phone.getAlarmRow("05:45"));
-      await touch.move({ x: -140 });
+    async enterState({ phone, touch }) {
+      await touch.pressElement(phone.getAlarmRow("05:45"));
+      await touch.movePointer({ x: -140 });
     },
     expectedText: "Delete",
   },
   {
     name: "list-delete-dialog",
     seed: { alarms },
-    act: ({ phone, touch }) =>
-      touch.drag(phone.getAlarmRow("07:00"), { x: -140 }),
+    enterState: ({ phone, touch }) =>
+      touch.dragElement(phone.getAlarmRow("07:00"), { x: -140 }),
     expectedText: "Delete the 07:00 alarm?",
   },
   {
     name: "list-pressed-and-focused",
     seed: { alarms },
-    async act({ phone, touch }) {
+    async enterState({ phone, touch }) {
       await phone.getAlarmSwitch("05:45").focus();
-      await touch.press(phone.getByRole("button", "Add alarm"));
+      await touch.pressElement(phone.getByRole("button", "Add alarm"));
     },
     expectedText: "Early shift",
   },
@@ -116,7 +116,7 @@ export const LIST_SCENARIOS: Scenario[] = [
   {
     name: "list-walk-now-dialog",
     seed: createSnoozedSeed(),
-    act: ({ phone }) => phone.tap(phone.getAlarmSwitch("07:00")),
+    enterState: ({ phone }) => phone.tapElement(phone.getAlarmSwitch("07:00")),
     expectedText: "This alarm is snoozed",
   },
   {
@@ -140,7 +140,7 @@ export const LIST_SCENARIOS: Scenario[] = [
       alarms: [{ ...EXAM_ALARM, enabled: false }],
       preview: { permissions: { notifications: "denied" } },
     },
-    act: ({ phone }) => phone.tap(phone.getAlarmSwitch("07:00")),
+    enterState: ({ phone }) => phone.tapElement(phone.getAlarmSwitch("07:00")),
     expectedText: "Alarms cannot ring: allow notifications",
   },
   {

@@ -18,7 +18,7 @@ export const RINGING_SCENARIOS: Scenario[] = [
   {
     name: "ringing-walking",
     seed: createRingingSeed({ stepsCounted: 22 }),
-    async act({ phone, panel }) {
+    async enterState({ phone, panel }) {
       await panel.replayWalk(6);
       await phone.runClock(4_000);
     },
@@ -36,13 +36,13 @@ export const RINGING_SCENARIOS: Scenario[] = [
       evilMode: true,
       maxSnoozes: 0,
     }),
-    act: ({ panel }) => panel.tapButton("Shake"),
+    enterState: ({ panel }) => panel.tapButton("Shake"),
     expectedText: "Shaking detected: +10 steps",
   },
   {
     name: "ringing-walking-hint",
     seed: createRingingSeed({ stepsCounted: 36 }),
-    act: ({ panel }) => panel.tapButton("Fidget"),
+    enterState: ({ panel }) => panel.tapButton("Fidget"),
     expectedText: "Take steady steps",
   },
   {
@@ -81,8 +81,8 @@ export const RINGING_SCENARIOS: Scenario[] = [
       ...createRingingSeed({ evilMode: true, maxSnoozes: 0 }),
       preview: { isSensorAvailable: false },
     },
-    async act({ phone, touch }) {
-      await touch.press(phone.getByRole("button", HOLD_BUTTON));
+    async enterState({ phone, touch }) {
+      await touch.pressElement(phone.getByRole("button", HOLD_BUTTON));
       await phone.finishTransitions();
       await phone.page.clock.fastForward("00:50");
       await phone.finishTransitions();
@@ -91,7 +91,7 @@ export const RINGING_SCENARIOS: Scenario[] = [
   },
   {
     name: "ringing-test",
-    async act({ phone }) {
+    async enterState({ phone }) {
       await phone.tapButton("Add alarm");
       await phone.tapButton("Try this alarm");
     },
@@ -100,7 +100,7 @@ export const RINGING_SCENARIOS: Scenario[] = [
   {
     name: "ringing-dismissed",
     seed: createRingingSeed({ stepsCounted: 39 }),
-    act: finishSunrise,
+    enterState: finishSunrise,
     expectedText: "Good morning",
   },
   {
@@ -114,7 +114,7 @@ export const RINGING_SCENARIOS: Scenario[] = [
       }),
       now: getTimestamp("Mon", "07:09:40"),
     },
-    act: finishSunrise,
+    enterState: finishSunrise,
     expectedText: "Good morning",
   },
 ];

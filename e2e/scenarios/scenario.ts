@@ -10,7 +10,7 @@ export interface Scenario {
   name: string;
   seed?: Seed;
   /** Leads from the launched app to the state. */
-  act?: (drivers: Drivers) => Promise<void>;
+  enterState?: (drivers: Drivers) => Promise<void>;
   /** Text that identifies the state. */
   expectedText: string | RegExp;
   expectedError?: RegExp;
@@ -20,13 +20,13 @@ export interface Scenario {
 
 /** Brings the app into the scenario's state, and returns the element with its expectedText. */
 export async function openScenario(
-  { seed, act, expectedText }: Scenario,
+  { seed, enterState, expectedText }: Scenario,
   drivers: Drivers,
 ): Promise<Locator> {
   const { phone } = drivers;
   const target = phone.getByText(expectedText).first();
-  await phone.launch(seed);
-  await act?.(drivers);
+  await phone.launchApp(seed);
+  await enterState?.(drivers);
   await phone.runClockUntilVisible(target);
   await phone.finishRendering();
   await expect(target).toBeVisible();

@@ -26,13 +26,13 @@ async function startTestWalk(drivers: Drivers): Promise<void> {
 export const SETTINGS_SCENARIOS: Scenario[] = [
   {
     name: "settings",
-    act: openSettings,
+    enterState: openSettings,
     expectedText: "Test walk",
     capturesAllPages: true,
   },
   {
     name: "settings-test-walk",
-    async act(drivers) {
+    async enterState(drivers) {
       await startTestWalk(drivers);
       await drivers.panel.replayWalk(20);
       await drivers.phone.runClock(4_500);
@@ -42,12 +42,12 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
   {
     name: "settings-no-sensor",
     seed: { preview: { isSensorAvailable: false } },
-    act: startTestWalk,
+    enterState: startTestWalk,
     expectedText: /^The motion sensor is not responding/,
   },
   {
     name: "settings-penalty-error",
-    async act(drivers) {
+    async enterState(drivers) {
       await openSettings(drivers);
       await drivers.phone.fillField("Shake penalty", "99");
     },
@@ -65,7 +65,7 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
         },
       },
     },
-    act: openSettings,
+    enterState: openSettings,
     expectedText: "Show on lock screen",
   },
   {
@@ -79,14 +79,14 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
         },
       },
     },
-    act: openSettings,
+    enterState: openSettings,
     expectedText: "Not asked yet",
     capturesAllPages: true,
   },
   {
     name: "settings-history",
     seed: { sessions: createHistory(0) },
-    act: openSettings,
+    enterState: openSettings,
     expectedText: "Yesterday, 07:00",
   },
   {
@@ -95,7 +95,7 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
       sessions: [20, 10, 0].flatMap(createHistory),
       preview: { uses24HourClock: false },
     },
-    act: openSettings,
+    enterState: openSettings,
     expectedText: "Yesterday, 7:00 AM",
   },
   {
@@ -109,7 +109,7 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
         }),
       ],
     },
-    act: openSettings,
+    enterState: openSettings,
     expectedText: "No walks yet",
   },
 ];

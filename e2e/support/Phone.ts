@@ -29,7 +29,10 @@ export class Phone {
     this.app = page.locator("main, [aria-modal]");
   }
 
-  async launch({ now = SUNDAY_NIGHT, ...entries }: Seed = {}): Promise<void> {
+  async launchApp({
+    now = SUNDAY_NIGHT,
+    ...entries
+  }: Seed = {}): Promise<void> {
     // pauseAt only moves forward.
     await this.page.clock.install({ time: 0 });
     await this.page.clock.pauseAt(now);
@@ -38,17 +41,17 @@ export class Phone {
         localStorage.setItem(key, JSON.stringify(value));
       }
     }, entries);
-    await this.open();
+    await this.openPage();
     await seedScript.dispose();
   }
 
   /** Closes the app and starts it again, at `now` if that is given. */
-  async restart(now?: string): Promise<void> {
+  async restartApp(now?: string): Promise<void> {
     await this.page.goto("about:blank");
     if (now) {
       await this.page.clock.setSystemTime(now);
     }
-    await this.open();
+    await this.openPage();
   }
 
   getByRole(
@@ -79,13 +82,13 @@ export class Phone {
     return this.getByRole("progressbar", "Steps");
   }
 
-  async tap(target: Locator): Promise<void> {
+  async tapElement(target: Locator): Promise<void> {
     await target.tap();
     await this.finishTransitions();
   }
 
   async tapButton(name: string | RegExp): Promise<void> {
-    await this.tap(this.getByRole("button", name));
+    await this.tapElement(this.getByRole("button", name));
   }
 
   async fillField(name: string, text: string): Promise<void> {
@@ -147,7 +150,7 @@ export class Phone {
     );
   }
 
-  private async open(): Promise<void> {
+  private async openPage(): Promise<void> {
     await this.page.goto("/");
     await this.getByRole("heading")
       .or(this.getByRole("progressbar"))

@@ -32,7 +32,10 @@ export class Touchscreen {
   }
 
   /** Touches `target` at an offset from its centre. */
-  async press(target: Locator, { x = 0, y = 0 }: Offset = {}): Promise<void> {
+  async pressElement(
+    target: Locator,
+    { x = 0, y = 0 }: Offset = {},
+  ): Promise<void> {
     await target.scrollIntoViewIfNeeded();
     const box = (await target.boundingBox())!;
     this.point = {
@@ -42,7 +45,7 @@ export class Touchscreen {
     await this.dispatchEvent("touchStart");
   }
 
-  async move(
+  async movePointer(
     { x = 0, y = 0 }: Offset,
     eventIntervalMs = DRAG_INTERVAL_MS,
   ): Promise<void> {
@@ -55,29 +58,29 @@ export class Touchscreen {
     }
   }
 
-  async release(): Promise<void> {
+  async releasePointer(): Promise<void> {
     await this.dispatchEvent("touchEnd");
     await this.phone.finishTransitions();
   }
 
-  async tap(target: Locator, offset: Offset): Promise<void> {
-    await this.press(target, offset);
-    await this.release();
+  async tapElement(target: Locator, offset: Offset): Promise<void> {
+    await this.pressElement(target, offset);
+    await this.releasePointer();
   }
 
-  async drag(
+  async dragElement(
     target: Locator,
     offset: Offset,
     eventIntervalMs?: number,
   ): Promise<void> {
-    await this.press(target);
-    await this.move(offset, eventIntervalMs);
+    await this.pressElement(target);
+    await this.movePointer(offset, eventIntervalMs);
     await setTimeout(BROWSER_VELOCITY_RESET_MS);
-    await this.release();
+    await this.releasePointer();
   }
 
-  async fling(target: Locator, offset: Offset): Promise<void> {
-    await this.drag(target, offset, FLING_INTERVAL_MS);
+  async flingElement(target: Locator, offset: Offset): Promise<void> {
+    await this.dragElement(target, offset, FLING_INTERVAL_MS);
   }
 
   private async dispatchEvent(
