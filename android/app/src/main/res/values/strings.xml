@@ -1,6 +1,6 @@
 <resources>
     <string name="app_name">Sunstep</string>
-    <string name="channel_name">Ringing alarms</string>
+    <string name="channel_name">Alarm notifications</string>
     <string name="channel_description">Alarms cannot ring while this is off</string>
     <string name="ring_title">Time to get up</string>
     <string name="ring_title_test">Test alarm</string>
