@@ -9,8 +9,8 @@
   </head>
   <body>
     <div id="root">
-<p class="loading">Starting Sunstep. The first start takes a moment.</p>
-</div>
+      <p class="loading">Starting Sunstep. The first start takes a moment.</p>
+    </div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -13,7 +13,7 @@ export function startRuntime(services: Services): Runtime {
 
   subscribeToRings(runtime);
   startSynchronizationTimer(runtime);
-  services.scheduler.onFire(commands.synchronize);
+  services.scheduler.onFire(commands.synchronizeState);
   services.clock.onChange(commands.rebuildTriggers);
   services.lifecycle.onChange((isForeground) => {
     if (isForeground) {

@@ -32,7 +32,7 @@ export function startSynchronizationTimer({
     cancelTimer?.();
     cancelTimer = clock.startTimer(
       Math.max(dueMs - nowMs, 0),
-      commands.synchronize,
+      commands.synchronizeState,
     );
   }
 

@@ -4,6 +4,7 @@ import { DEFAULT_DRAFT, ringOptionEntries as options } from "./Alarm";
 import {
   CountSchema,
   IdSchema,
+  OCCURRENCE_KEY_LENGTH,
   OccurrenceKeySchema,
   TimestampSchema,
 } from "./fields";
@@ -60,8 +61,7 @@ export const RingSessionSchema = v.pipe(
     ...session,
     stepsCounted: Math.min(session.stepsCounted, session.targetSteps),
     occurrenceKey:
-      session.occurrenceKey ??
-      session.firedAt.slice(0, "YYYY-MM-DDTHH:mm".length),
+      session.occurrenceKey ?? session.firedAt.slice(0, OCCURRENCE_KEY_LENGTH),
     ringStartedAt: session.ringStartedAt ?? session.firedAt,
     lastInteractionAt: session.lastInteractionAt ?? session.firedAt,
   })),

@@ -1,5 +1,7 @@
 export const TONE_GROUPS = ["gentle", "lively", "loud"] as const;
 
+const TONE_DURATION_SEC = 24;
+
 /**
  * The bundled tones. `file` is a name in assets/tones. The display name is the
  * `tones.<id>.name` translation.
@@ -9,39 +11,49 @@ export const TONES = [
     id: "first-light",
     group: "gentle",
     file: "first_light.wav",
-    durationSec: 24,
+    durationSec: TONE_DURATION_SEC,
   },
   {
     id: "marimba-walk",
     group: "gentle",
     file: "marimba_walk.wav",
-    durationSec: 24,
+    durationSec: TONE_DURATION_SEC,
   },
-  { id: "music-box", group: "gentle", file: "music_box.wav", durationSec: 24 },
+  {
+    id: "music-box",
+    group: "gentle",
+    file: "music_box.wav",
+    durationSec: TONE_DURATION_SEC,
+  },
   {
     id: "early-bird",
     group: "lively",
     file: "early_bird.wav",
-    durationSec: 24,
+    durationSec: TONE_DURATION_SEC,
   },
   {
     id: "bugle-call",
     group: "lively",
     file: "bugle_call.wav",
-    durationSec: 24,
+    durationSec: TONE_DURATION_SEC,
   },
-  { id: "arcade", group: "lively", file: "arcade.wav", durationSec: 24 },
+  {
+    id: "arcade",
+    group: "lively",
+    file: "arcade.wav",
+    durationSec: TONE_DURATION_SEC,
+  },
   {
     id: "bedside-beeper",
     group: "loud",
     file: "bedside_beeper.wav",
-    durationSec: 24,
+    durationSec: TONE_DURATION_SEC,
   },
   {
     id: "heavy-sleeper",
     group: "loud",
     file: "heavy_sleeper.wav",
-    durationSec: 24,
+    durationSec: TONE_DURATION_SEC,
   },
 ] as const;
 

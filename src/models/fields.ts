@@ -45,6 +45,8 @@ export const LocalDateSchema = v.pipe(
   v.check((value) => isCanonicalTimestamp(`${value}T00:00:00.000Z`)),
 );
 
+export const OCCURRENCE_KEY_LENGTH = "YYYY-MM-DDTHH:mm".length;
+
 /** The local date and time of one occurrence, such as 2027-01-10T07:00. */
 export const OccurrenceKeySchema = v.pipe(
   v.string(),

@@ -78,7 +78,7 @@ describe("after a read error", () => {
 
   test("Retry loads the alarms", async () => {
     phone.store.failsOnRead = false;
-    await phone.commands.synchronize();
+    await phone.commands.synchronizeState();
     expect(phone.readAtom(loadStatusAtom)).toBe("ready");
     expect(phone.getAlarms()).toMatchObject([{ stepGoal: 50 }]);
   });
@@ -152,7 +152,7 @@ describe("with unreadable text", () => {
   test("the notice can be dismissed", async () => {
     const phone = await startFakePhone({ alarms: "{" });
     phone.commands.dismissRecoveryNotice();
-    await phone.commands.synchronize();
+    await phone.commands.synchronizeState();
     expect(phone.readAtom(hasRecoveryNoticeAtom)).toBe(false);
   });
 });

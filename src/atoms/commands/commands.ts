@@ -38,7 +38,7 @@ import { synchronizeState } from "./synchronize";
 
 /** A command rejects only for an invalid argument. A boolean result says whether the change was saved. */
 export interface Commands {
-  synchronize(): Promise<void>;
+  synchronizeState(): Promise<void>;
   /** Synchronizes, and replaces the triggers even if the state is unchanged. */
   rebuildTriggers(): Promise<void>;
   saveAlarm(alarmId: string, draft: AlarmDraft): Promise<AlarmChangeResult>;
@@ -74,7 +74,7 @@ export function createCommands(services: Services, state: AtomStore): Commands {
     hasUnreadableRecords: true,
   };
   const enqueue = createSerialQueue();
-  const synchronize = (): Promise<void> =>
+  const enqueueSynchronization = (): Promise<void> =>
     enqueue(() => synchronizeState(context));
   const enqueueAlarmChange = (
     alarmId: string,
@@ -99,7 +99,7 @@ export function createCommands(services: Services, state: AtomStore): Commands {
   }
 
   return {
-    synchronize,
+    synchronizeState: enqueueSynchronization,
     rebuildTriggers: () =>
       enqueue(() => {
         context.areTriggersStale = true;
@@ -143,7 +143,7 @@ export function createCommands(services: Services, state: AtomStore): Commands {
     async changePermission(kind) {
       if (state.get(permissionsAtom)[kind] === "undetermined") {
         await requestPermission();
-        await synchronize();
+        await enqueueSynchronization();
       } else {
         await tryOperation(context, "openSystemSettings", () =>
           scheduler.openSystemSettings(kind),

@@ -1,6 +1,6 @@
 import { updateSchedules } from "../../core/scheduling/alarmChanges";
 import { getExpiryMs, getRingId, type Ring } from "../../core/scheduling/ring";
-import { mergeSessions } from "../../core/session/history";
+import { addUnsavedSessions } from "../../core/session/history";
 import {
   collectOverdueRings,
   excludeSupersededRings,
@@ -102,7 +102,7 @@ async function loadData(context: CommandContext): Promise<StoredData | null> {
     state.set(hasRecoveryNoticeAtom, damagedKeys.length > 0);
     return {
       ...data,
-      sessions: mergeSessions(data.sessions, state.get(sessionListAtom)),
+      sessions: addUnsavedSessions(data.sessions, state.get(sessionListAtom)),
     };
   } catch (error) {
     services.logError("load", error);

@@ -46,16 +46,18 @@ export function getExpiryMs(session: RingSession): number {
   return Date.parse(session.lastInteractionAt) + RING_TIMEOUT_MS;
 }
 
-export function getActiveRing(session: RingSession): ActiveRing {
+type RingFields = Omit<Ring, "startedAtMs"> & RingContent;
+
+/** Returns only the fields that identify a ring and say how it sounds. */
+export function getRingFields(source: RingFields): RingFields {
   const { alarmId, occurrenceKey, snoozesUsed, label, toneId, vibrate } =
-    session;
+    source;
+  return { alarmId, occurrenceKey, snoozesUsed, label, toneId, vibrate };
+}
+
+export function getActiveRing(session: RingSession): ActiveRing {
   return {
-    alarmId,
-    occurrenceKey,
-    snoozesUsed,
-    label,
-    toneId,
-    vibrate,
+    ...getRingFields(session),
     startedAtMs: Date.parse(session.ringStartedAt),
     expiresAtMs: getExpiryMs(session),
   };

@@ -2,7 +2,7 @@ import { type Alarm, getDueAfterMs } from "../../models/Alarm";
 import { isSnoozed, type RingSession } from "../../models/RingSession";
 import { getSnoozeDurationMs, getSnoozeEndMs } from "../session/snooze";
 import { isOneTime, type TimeOfDay } from "../time/occurrence";
-import { getRingId, type RingContent } from "./ring";
+import { getRingFields, getRingId, type RingContent } from "./ring";
 
 interface BaseTrigger extends RingContent {
   /** Deterministic. It includes the time, so an edit adds new triggers before it cancels the old ones. */
@@ -92,17 +92,10 @@ export function getAlarmTriggers(alarm: Alarm): AlarmTrigger[] {
 }
 
 export function getSnoozeTrigger(session: RingSession): SnoozeTrigger {
-  const { alarmId, occurrenceKey, snoozesUsed, label, toneId, vibrate } =
-    session;
   return {
     kind: "snooze",
     id: getRingId(session),
-    alarmId,
-    occurrenceKey,
-    snoozesUsed,
-    label,
-    toneId,
-    vibrate,
+    ...getRingFields(session),
     atMs: getSnoozeEndMs(session),
     durationMs: getSnoozeDurationMs(session),
   };

@@ -19,7 +19,7 @@ export function trimHistory(sessions: RingSession[]): RingSession[] {
  * A stored session for the same occurrence keeps its own values, and is dismissed
  * if the user has completed that ring in the meantime.
  */
-export function mergeSessions(
+export function addUnsavedSessions(
   stored: RingSession[],
   unsaved: RingSession[],
 ): RingSession[] {

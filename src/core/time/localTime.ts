@@ -5,6 +5,8 @@ import {
   millisecondsInWeek,
 } from "date-fns/constants";
 
+import { OCCURRENCE_KEY_LENGTH } from "../../models/fields";
+
 // A `localMs` is a local date and time encoded as the UTC instant with the same
 // fields. Date's local getters are never used: Hermes caches the zone they read.
 
@@ -96,7 +98,7 @@ export function toLocalDate(localMs: number): string {
 }
 
 export function toOccurrenceKey(localMs: number): string {
-  return toTimestamp(localMs).slice(0, "YYYY-MM-DDTHH:mm".length);
+  return toTimestamp(localMs).slice(0, OCCURRENCE_KEY_LENGTH);
 }
 
 /** Returns the localMs of the key. */

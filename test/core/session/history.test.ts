@@ -1,7 +1,7 @@
 import {
+  addUnsavedSessions,
   getMedianWakeDurationMs,
   getWakeDurationMs,
-  mergeSessions,
   trimHistory,
 } from "../../../src/core/session/history";
 import { buildSession } from "../../fakes/builders";
@@ -39,17 +39,17 @@ describe("trimHistory", () => {
   });
 });
 
-describe("mergeSessions", () => {
+describe("addUnsavedSessions", () => {
   test("keeps the stored values of a session that still rings", () => {
     const stored = buildSession({ id: "stored-id", targetSteps: 80 });
-    expect(mergeSessions([stored], [buildSession()])).toEqual([stored]);
+    expect(addUnsavedSessions([stored], [buildSession()])).toEqual([stored]);
   });
 
   test("does not change a stored session that has ended", () => {
     const stored = buildDismissedSession(20_000);
-    expect(mergeSessions([stored], [buildDismissedSession(90_000)])).toEqual([
-      stored,
-    ]);
+    expect(
+      addUnsavedSessions([stored], [buildDismissedSession(90_000)]),
+    ).toEqual([stored]);
   });
 
   test("caps the steps of a dismissal at the stored target", () => {
@@ -58,7 +58,7 @@ describe("mergeSessions", () => {
       buildSession({ targetSteps: 10 }),
     ];
     const unsaved = { ...buildDismissedSession(20_000), stepsCounted: 30 };
-    expect(mergeSessions(stored, [unsaved])).toMatchObject([
+    expect(addUnsavedSessions(stored, [unsaved])).toMatchObject([
       { stepsCounted: 0 },
       { stepsCounted: 10 },
     ]);

@@ -2,6 +2,7 @@ import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
 import {
   type ActiveRing,
+  getRingFields,
   getRingId,
   RING_TIMEOUT_MS,
 } from "../../scheduling/ring";
@@ -55,18 +56,12 @@ function getUpcomingTrigger({ trigger, startedAtMs }: UpcomingRing): Trigger {
 
 /** A started ring is stored as a snooze that has already ended. */
 function getStartedTrigger(ring: ActiveRing): Trigger {
-  const { alarmId, occurrenceKey, snoozesUsed, label, toneId, vibrate } = ring;
   return {
     kind: "snooze",
     id: getRingId(ring),
     atMs: ring.startedAtMs,
     durationMs: 0,
-    alarmId,
-    occurrenceKey,
-    snoozesUsed,
-    label,
-    toneId,
-    vibrate,
+    ...getRingFields(ring),
   };
 }
 

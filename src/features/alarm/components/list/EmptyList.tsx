@@ -33,7 +33,7 @@ export function EmptyList({ isLoaded, onAdd }: EmptyListProps): ReactNode {
         label={t("list.retry")}
         icon="refresh"
         size="large"
-        onPress={commands.synchronize}
+        onPress={commands.synchronizeState}
       />
     </MessageView>
   );
